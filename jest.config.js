@@ -1,0 +1,22 @@
+const ESM_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  '@dr\\.pogodin',
+  '@reduxjs',
+  '@?expo',
+  'immer',
+  'p-queue',
+  'p-timeout',
+  'react-redux',
+  'standard-navigation',
+];
+
+module.exports = {
+  preset: 'jest-expo',
+  testMatch: ['<rootDir>/test/**/*.test.js'],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  transform: {'\\.mjs$': 'babel-jest'},
+  transformIgnorePatterns: [`/node_modules/(?!${ESM_PACKAGES.join('|')})`],
+  testTimeout: 60000,
+};
