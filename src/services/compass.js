@@ -1,3 +1,4 @@
+/* global performance */
 import {requireNativeModule} from 'expo';
 import {getDistance} from 'geolib';
 import {Platform} from 'react-native';

@@ -1,3 +1,4 @@
+/* global performance */
 import {VolumeManager} from 'react-native-volume-manager';
 
 /** The library reports changes only, so the volume must stay off its limits. */
