@@ -1,0 +1,7 @@
+export function createFakeHaptics(device) {
+  return {
+    playTick() {
+      device.activity.hapticCount += 1;
+    },
+  };
+}

@@ -1,0 +1,3 @@
+export function createFakeKeepAwake(device) {
+  return {keepScreenOn: () => device.holdActivityFlag('isScreenKeptOn')};
+}

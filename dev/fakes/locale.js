@@ -1,0 +1,6 @@
+export function createFakeLocale(device) {
+  return {
+    getLanguageCodes: () => [device.getState().languageCode],
+    getRegionCode: () => device.getState().regionCode,
+  };
+}

@@ -1,0 +1,9 @@
+export function createFakeShutterKeys(device) {
+  return {
+    subscribe: listener =>
+      device.holdActivityFlag(
+        'areShutterKeysSubscribed',
+        device.addListener('buttonPress', listener),
+      ),
+  };
+}
