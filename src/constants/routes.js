@@ -1,0 +1,7 @@
+export const ROUTES = {
+  camera: 'Camera',
+  jobList: 'JobList',
+  jobDetail: 'JobDetail',
+  photoView: 'PhotoView',
+  settings: 'Settings',
+};
