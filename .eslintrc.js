@@ -51,6 +51,7 @@ module.exports = {
   root: true,
   extends: ['eslint:recommended', '@react-native'],
   env: {es2022: true},
+  globals: {TextDecoder: 'readonly', TextEncoder: 'readonly'},
   ignorePatterns: ['build/', 'coverage/', 'android/', 'ios/', '!.*.js'],
   rules: {
     'max-lines': ['error', 500],

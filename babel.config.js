@@ -6,7 +6,7 @@ module.exports = {
     ['module-resolver', {alias: ALIASES}],
     [
       'module:react-native-dotenv',
-      {moduleName: '@env', allowlist: ['MAPS_STATIC_API_KEY']},
+      {moduleName: '@env', allowlist: ['MAPS_STATIC_API_KEY'], quiet: true},
     ],
   ],
 };
