@@ -1,0 +1,2 @@
+/** Rejection handler for a best-effort call whose failure changes no result. */
+export function ignoreError() {}
