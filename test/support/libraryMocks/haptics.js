@@ -1,0 +1,5 @@
+import {registerExpoModule} from './registry';
+
+export const nativeHaptics = registerExpoModule('ExpoHaptics', {
+  async impactAsync() {},
+});
