@@ -8,7 +8,9 @@ test('plays one impact', () => {
   expect(nativeHaptics.impactAsync.mock.calls).toEqual([['medium']]);
 });
 
-test('does not pass a native failure to the caller', () => {
+test('does not pass a native failure to the caller', async () => {
   nativeHaptics.impactAsync.mockRejectedValue(new Error('No vibrator'));
   expect(playTick()).toBeUndefined();
+  // Lets an unhandled rejection fail this test.
+  await new Promise(setImmediate);
 });
