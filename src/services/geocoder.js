@@ -21,7 +21,9 @@ function formatStreetLine(street, {houseNumber, countryCode}) {
 function formatPlacemark(placemark) {
   const street =
     placemark.street === UNNAMED_ROAD ? null : trimToNull(placemark.street);
-  const locality = trimToNull(placemark.locality);
+  // Android gives some boroughs, such as Brooklyn, as subLocality only.
+  const locality =
+    trimToNull(placemark.locality) ?? trimToNull(placemark.subLocality);
   if (!street && !locality) {
     return null;
   }
