@@ -1,0 +1,90 @@
+import Mustache from 'mustache';
+import {
+  STAMP_LABEL_COLORS,
+  STAMP_LINE_HEIGHT,
+  STAMP_METRICS,
+} from '@constants/stampThemes';
+
+const {textSize, strongTextSize, markerTextSize} = STAMP_METRICS;
+const {margin, padding, gap, radius, logoSize, outlineWidth} = STAMP_METRICS;
+
+const TAG_ICON =
+  '<svg viewBox="0 0 12 12"><path fill-rule="evenodd" d="M1 1h5l5.5 5.5-5 5L1 6zM3.5 2.5a1 1 0 100 2 1 1 0 000-2z"/></svg>';
+
+const STAMP_TEMPLATE = `
+<div class="stamp {{classNames}}" style="font-size:{{fontSize}}px">
+{{#label}}<div class="stamp-label-row"><div class="stamp-label">${TAG_ICON}<bdi>{{label}}</bdi></div></div>{{/label}}
+<div class="stamp-panel">
+{{#lines}}
+<div>{{#strongText}}<b>{{.}}</b> {{/strongText}}{{#text}}<bdi>{{.}}</bdi>{{/text}}{{#markers}} <span class="stamp-marker">{{.}}</span>{{/markers}}</div>
+{{/lines}}
+{{#company}}
+<div class="stamp-company">{{#logo}}<img src="{{source}}" alt="">{{/logo}}{{#name}}<bdi>{{.}}</bdi>{{/name}}</div>
+{{/company}}
+</div>
+</div>`;
+
+// The stamp's font size follows the image, so every other size is in em.
+const toEm = fraction => `${(fraction / textSize).toFixed(3)}em`;
+
+function buildPanelStyle({isBanner, backgroundColor, outlineColor}) {
+  const shape = isBanner
+    ? `flex: 1; padding: ${toEm(padding)} ${toEm(margin)};`
+    : `margin: 0 ${toEm(margin)}; border-radius: ${toEm(radius)};
+       padding: ${backgroundColor ? toEm(padding) : 0};`;
+  const outline = outlineColor
+    ? `-webkit-text-stroke: ${toEm(2 * outlineWidth)} ${outlineColor}; paint-order: stroke fill;`
+    : '';
+  return `${shape} ${outline} background: ${backgroundColor ?? 'none'};`;
+}
+
+export const buildStampStyles = theme => `
+.stamp {
+  position: absolute; left: 0; right: 0; display: flex;
+  margin: ${theme.isBanner ? 0 : toEm(margin)} 0;
+  line-height: ${STAMP_LINE_HEIGHT}; color: ${theme.textColor};
+}
+.stamp-top { top: 0; order: -1; }
+.stamp-bottom { bottom: 0; }
+.stamp-adjacent { position: relative; }
+.stamp-right, .stamp-right div { justify-content: flex-end; text-align: right; }
+.stamp-panel { ${buildPanelStyle(theme)} font-weight: 500; }
+.stamp-panel b { font-size: ${toEm(strongTextSize)}; }
+.stamp-marker {
+  display: inline-block; padding: 0 0.4em; border-radius: 0.3em;
+  font-size: ${toEm(markerTextSize)}; font-weight: 700; -webkit-text-stroke: 0;
+  color: ${theme.markerTextColor}; background: ${theme.markerColor};
+}
+.stamp-label-row {
+  position: absolute; left: 0; right: 0; display: flex;
+  padding: ${toEm(gap)} ${toEm(margin)};
+}
+.stamp-top .stamp-label-row { top: 100%; }
+.stamp-bottom .stamp-label-row { bottom: 100%; }
+.stamp-label, .stamp-company { display: flex; align-items: center; font-weight: 700; }
+.stamp-label {
+  padding: 0.15em ${toEm(padding)}; border-radius: 0.85em;
+  color: ${STAMP_LABEL_COLORS.textColor}; background: ${STAMP_LABEL_COLORS.backgroundColor};
+}
+.stamp-label svg { flex: none; width: 1em; height: 1em; fill: currentColor; }
+.stamp-company { margin-top: ${toEm(gap / 2)}; }
+.stamp-company img {
+  flex: none; height: ${toEm(logoSize)}; max-width: ${toEm(3 * logoSize)}; object-fit: contain;
+}
+.stamp svg + bdi, .stamp img + bdi { margin-left: ${toEm(gap)}; }
+`;
+
+/** Draws `stamp`, a result of buildStampModel(), as text over the photo's frame. */
+export function renderStamp(stamp, {stampEdge, isStampAdjacent}, logo) {
+  const classNames = [
+    stamp.isTop ? 'stamp-top' : 'stamp-bottom',
+    !stamp.isLeft && 'stamp-right',
+    isStampAdjacent && 'stamp-adjacent',
+  ];
+  return Mustache.render(STAMP_TEMPLATE, {
+    ...stamp,
+    logo,
+    classNames: classNames.filter(Boolean).join(' '),
+    fontSize: (stampEdge * textSize).toFixed(2),
+  });
+}
