@@ -82,12 +82,20 @@ function hasEndMarker(bytes) {
   return index > 0;
 }
 
+/** A Samsung panorama has no end marker: this trailer directly follows its scan. */
+async function hasSamsungTrailer(reader) {
+  return hasPrefix(await reader.readRange(reader.sizeBytes - 4, 4), 'SEFT');
+}
+
 /**
  * Scan data escapes every 0xFF, and thumbnails precede `scanOffset`. So the
  * bytes of an end marker after it are the image's own or lie in a trailer, and
  * either proves the image whole. A backward search finds them in a few reads.
  */
 async function assertComplete(reader, {scanOffset}) {
+  if (await hasSamsungTrailer(reader)) {
+    return;
+  }
   let endOffset = reader.sizeBytes;
   let length = SEARCH_LENGTH;
   while (endOffset > scanOffset + 1) {
