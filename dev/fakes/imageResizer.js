@@ -1,6 +1,6 @@
 import {injectFaults} from './faults';
 
-function fitSize({width, height}, maxLongEdge) {
+export function fitSize({width, height}, maxLongEdge) {
   const scale = Math.min(1, maxLongEdge / Math.max(width, height));
   return {
     width: Math.max(1, Math.round(width * scale)),
@@ -9,15 +9,15 @@ function fitSize({width, height}, maxLongEdge) {
 }
 
 /**
- * `transcodeImage(bytes, {getTargetSize, format, quality})` resolves to
- * `{bytes, width, height}`. It passes the upright size to `getTargetSize`.
+ * `transcodeImage(bytes, {maxLongEdge, format, quality})` resolves to
+ * `{bytes, width, height}`, upright and sized by `fitSize`.
  */
 export function createFakeImageResizer(device, temporaryFiles, transcodeImage) {
   return injectFaults(device, 'imageResizer', {
     async resizeImage({sourcePath, maxLongEdge, format, quality}) {
       const {bytes, width, height} = await transcodeImage(
         await temporaryFiles.readFile(sourcePath),
-        {getTargetSize: size => fitSize(size, maxLongEdge), format, quality},
+        {maxLongEdge, format, quality},
       );
       const extension = format === 'png' ? 'png' : 'jpg';
       const filePath = await temporaryFiles.writeAsApp(extension, bytes);

@@ -1,5 +1,6 @@
 import {crc32, deflateSync} from 'node:zlib';
 import ExifReader from 'exifreader';
+import {fitSize} from '../imageResizer';
 
 const encodeUint16 = value => [Math.floor(value / 256), value % 256];
 const encodeUint32 = value => [
@@ -74,8 +75,8 @@ export function readUprightSize(bytes) {
 }
 
 /** Node has no image decoder, so the result is a blank image of the right size. */
-export async function transcodeImage(bytes, {getTargetSize, format}) {
-  const size = getTargetSize(readUprightSize(bytes));
+export async function transcodeImage(bytes, {maxLongEdge, format}) {
+  const size = fitSize(readUprightSize(bytes), maxLongEdge);
   return {
     ...size,
     bytes: format === 'png' ? createPng(size) : createJpeg(size),
