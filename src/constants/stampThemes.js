@@ -10,6 +10,7 @@ export const STAMP_METRICS = {
   strongTextSize: 0.038,
   markerTextSize: 0.028,
   logoSize: 0.08,
+  logoMaxWidth: 0.3,
   outlineWidth: 0.003,
 };
 

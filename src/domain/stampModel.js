@@ -73,11 +73,11 @@ function buildPositionLine(photo, translate) {
   });
 }
 
-/** Returns `{name, logoPath}`, or null when there is no branding to show. */
+/** Returns `{name, logoPath, logoAspectRatio}`, or null when there is no branding to show. */
 export function getCompany(settings) {
-  const {companyName: name, logoPath} = settings;
+  const {companyName: name, logoPath, logoAspectRatio} = settings;
   return canUseBranding(settings) && (name || logoPath)
-    ? {name, logoPath}
+    ? {name, logoPath, logoAspectRatio}
     : null;
 }
 

@@ -24,6 +24,13 @@ export async function updateAutomaticTitle(storage, jobId) {
   }));
 }
 
+/** Names a job whose address arrived but whose title was never written. */
+export async function completeAutomaticTitle(storage, jobId) {
+  if ((await storage.jobs.findJob(jobId))?.startStreet === null) {
+    await updateAutomaticTitle(storage, jobId);
+  }
+}
+
 export async function setJobTheme(storage, jobId, themeId) {
   assertEntitled(
     canUseTheme(storage.settings.getSettings(), themeId),

@@ -17,6 +17,13 @@ export function createJobLifecycle({storage, clock}) {
   const listActiveJobs = async () =>
     (await jobs.listJobs()).filter(isJobActive);
 
+  /** A `currentJobId` whose job is closed or deleted counts as none. */
+  async function findCurrentJob() {
+    const jobId = getCurrentJobId();
+    const job = jobId && (await jobs.findJob(jobId));
+    return isJobActive(job) ? job : null;
+  }
+
   async function selectJob(jobId) {
     const [job] = await jobs.loadJob(jobId);
     if (isJobActive(job)) {
@@ -24,9 +31,10 @@ export function createJobLifecycle({storage, clock}) {
     }
   }
 
+  /** Best effort, since findCurrentJob() ignores a stale id. */
   async function deselectJob(jobId) {
     if (getCurrentJobId() === jobId) {
-      await settings.updateSettings({currentJobId: null});
+      await settings.updateSettings({currentJobId: null}).catch(ignoreError);
     }
   }
 
@@ -97,8 +105,7 @@ export function createJobLifecycle({storage, clock}) {
 
   async function deleteJob(jobId) {
     await deletions.deleteJob(jobId);
-    // A stale currentJobId counts as none, so a full disk cannot fail the delete.
-    await deselectJob(jobId).catch(ignoreError);
+    await deselectJob(jobId);
   }
 
   /**
@@ -107,9 +114,8 @@ export function createJobLifecycle({storage, clock}) {
    * Call it from a task of runInOrder().
    */
   async function resolveCaptureJob(capture) {
-    const currentJobId = getCurrentJobId();
-    const currentJob = currentJobId && (await jobs.findJob(currentJobId));
-    if (isJobActive(currentJob)) {
+    const currentJob = await findCurrentJob();
+    if (currentJob) {
       return currentJob;
     }
     const activeJobs = await listActiveJobs();
@@ -133,6 +139,7 @@ export function createJobLifecycle({storage, clock}) {
     startNewVisit: serializeCalls(startNewVisit),
     deleteJob: serializeCalls(deleteJob),
     runInOrder: task => queue.add(task),
+    findCurrentJob,
     resolveCaptureJob,
   };
 }

@@ -57,6 +57,7 @@ export function createDeletions({
   // Files go first: they free the space that a full database needs for a removal.
   async function purgePhotos({photoIds, filePaths}) {
     await deleteFiles(filePaths);
+    photoIds.forEach(id => deletedIds.add(id));
     await journal.removeEntries(photoIds).catch(ignoreError);
     await records.removeRecords(photoIds.map(getPhotoKey));
   }

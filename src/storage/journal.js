@@ -1,4 +1,5 @@
 import {ignoreError} from '@domain/errors';
+import {createKeyLocks} from './keyLocks';
 import {KEYS} from './keys';
 import {createRecordMap} from './recordMap';
 import {parseRecord} from './schema';
@@ -12,6 +13,7 @@ export function createJournal({records, files}) {
   const entryMap = createRecordMap(records, KEYS.journal);
   const directory = files.resolvePath('journal');
   const fileEntryIds = new Set();
+  const runExclusive = createKeyLocks();
   const getEntryPath = photoId => `${directory}/${photoId}.json`;
 
   async function writeEntryFile(photoId, entry) {
@@ -44,6 +46,7 @@ export function createJournal({records, files}) {
   }
 
   async function readEntries() {
+    const storedEntries = await entryMap.readEntries();
     const fileNames = await files.listDirectory(directory);
     const fileEntries = (await Promise.all(fileNames.map(readEntryFile)))
       .flat()
@@ -52,7 +55,7 @@ export function createJournal({records, files}) {
       );
     fileEntries.forEach(entry => fileEntryIds.add(entry.photo.id));
     const entriesById = new Map();
-    for (const entry of [...(await entryMap.readEntries()), ...fileEntries]) {
+    for (const entry of [...storedEntries, ...fileEntries]) {
       if (!entriesById.get(entry.photo.id)?.temporaryPath) {
         entriesById.set(entry.photo.id, entry);
       }
@@ -68,5 +71,11 @@ export function createJournal({records, files}) {
     }
   }
 
-  return {writeEntry, readEntries, removeEntries};
+  return {
+    readEntries,
+    writeEntry: entry =>
+      runExclusive([entry.photo.id], () => writeEntry(entry)),
+    removeEntries: photoIds =>
+      runExclusive(photoIds, () => removeEntries(photoIds)),
+  };
 }

@@ -34,6 +34,11 @@ export function createPhotoRepository({
     return isLive(photo) ? photo : null;
   }
 
+  async function isPhotoDeleted(photoId) {
+    const photo = await records.readRecord(getPhotoKey(photoId));
+    return deletedIds.has(photoId) || deletedIds.has(photo?.jobId);
+  }
+
   async function readIndexedPhotos(jobId) {
     const photoIds = await indexes.readPhotoIds(jobId);
     const values = await records.readRecords(photoIds.map(getPhotoKey));
@@ -178,8 +183,10 @@ export function createPhotoRepository({
 
   return {
     findPhoto,
+    isPhotoDeleted,
     listPhotos,
-    loadPhotos,
+    // Exclusive, so that an insert cannot fall between the read and its event.
+    loadPhotos: jobId => indexes.runExclusive(() => loadPhotos(jobId)),
     readJobSummary,
     insertPhoto,
     updatePhotoText,

@@ -5,6 +5,7 @@ import {applyPatch, assertWritable} from './schema';
 export const DEFAULT_SETTINGS = {
   companyName: '',
   logoPath: null,
+  logoAspectRatio: 1,
   isPro: false,
   freeExportsUsed: 0,
   lastKnownAddress: null,
