@@ -1,0 +1,51 @@
+import {ignoreError} from '@domain/errors';
+import * as jobEditing from '@jobs/jobEditing';
+import {jobSummaryLoaded} from '../slices/jobsSlice';
+
+const createLifecycleThunk =
+  name =>
+  (...args) =>
+  (_dispatch, _getState, {jobLifecycle}) =>
+    jobLifecycle[name](...args);
+
+const createEditingThunk =
+  editJob =>
+  (...args) =>
+  (_dispatch, _getState, {storage}) =>
+    editJob(storage, ...args);
+
+export const createJob = createLifecycleThunk('createJob');
+export const closeJob = createLifecycleThunk('closeJob');
+export const reopenJob = createLifecycleThunk('reopenJob');
+export const setCurrentJob = createLifecycleThunk('selectJob');
+export const startNewVisit = createLifecycleThunk('startNewVisit');
+export const deleteJob = createLifecycleThunk('deleteJob');
+
+export const renameJob = createEditingThunk(jobEditing.renameJob);
+export const setJobTheme = createEditingThunk(jobEditing.setJobTheme);
+export const setStampCorner = createEditingThunk(jobEditing.setStampCorner);
+export const dismissNewVisit = createEditingThunk(jobEditing.dismissNewVisit);
+
+export const loadJobs =
+  () =>
+  (_dispatch, _getState, {storage}) =>
+    storage.jobs.loadJobs();
+
+export const loadJobSummary =
+  jobId =>
+  async (dispatch, _getState, {storage}) => {
+    const summary = await storage.photos.readJobSummary(jobId);
+    dispatch(jobSummaryLoaded({jobId, summary}));
+  };
+
+/** Loads a job's photos, then retries in the background whatever they still lack. */
+export const openJob =
+  jobId =>
+  async (_dispatch, _getState, {storage, capture}) => {
+    const [photos] = await Promise.all([
+      storage.photos.loadPhotos(jobId),
+      storage.exportLogs.loadLastReportPaths(jobId),
+    ]);
+    capture.completePhotos(photos);
+    jobEditing.completeAutomaticTitle(storage, jobId).catch(ignoreError);
+  };

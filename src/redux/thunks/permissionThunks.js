@@ -1,0 +1,84 @@
+import pTimeout from 'p-timeout';
+import {SECOND_MS} from '@constants/limits';
+import {AppError} from '@domain/errors';
+import {deviceChanged} from '../slices/deviceSlice';
+
+const CHECK_TIMEOUT_MS = 2 * SECOND_MS;
+
+const PERMISSIONS = [
+  {name: 'cameraPermission', check: 'checkCamera', request: 'requestCamera'},
+  {
+    name: 'locationPermission',
+    check: 'checkLocation',
+    request: 'requestLocation',
+  },
+];
+
+export const syncPositionTracking =
+  () =>
+  (_dispatch, getState, {capture: {positionTracker}}) => {
+    const {appState, locationPermission} = getState().device;
+    const isAllowed = ['granted', 'approximate'].includes(locationPermission);
+    if (isAllowed && appState !== 'background') {
+      positionTracker.startTracking();
+    } else {
+      positionTracker.stopTracking({shouldDiscardFix: !isAllowed});
+    }
+  };
+
+const setPermission = (name, status) => (dispatch, getState) => {
+  if (getState().device[name] !== status) {
+    dispatch(deviceChanged({[name]: status}));
+    if (name === 'locationPermission') {
+      dispatch(syncPositionTracking());
+    }
+  }
+};
+
+/** A check that fails must not lock the camera: the OS still enforces the real status. */
+const readPermission =
+  ({name, check}) =>
+  (_dispatch, getState, {services}) =>
+    pTimeout(services.permissions[check](), {
+      milliseconds: CHECK_TIMEOUT_MS,
+    }).catch(() => getState().device[name] ?? 'granted');
+
+/** Never prompts: a prompt backgrounds the app on Android, so it would loop. */
+export const checkPermissions = () => dispatch =>
+  Promise.all(
+    PERMISSIONS.map(async permission => {
+      const status = await dispatch(readPermission(permission));
+      dispatch(setPermission(permission.name, status));
+    }),
+  );
+
+/** Prompts for each missing permission, one after the other. */
+export const requestPermissions =
+  () =>
+  async (dispatch, _getState, {services}) => {
+    for (const permission of PERMISSIONS) {
+      const status = await dispatch(readPermission(permission));
+      dispatch(setPermission(permission.name, status));
+      if (status === 'denied') {
+        const request = services.permissions[permission.request]();
+        const answer = await request.catch(() => status);
+        dispatch(setPermission(permission.name, answer));
+      }
+    }
+  };
+
+/** Opens the location switch's page when that is the obstacle, otherwise the app's page. */
+export const openSystemSettings =
+  () =>
+  (_dispatch, getState, {services: {permissions}}) => {
+    const {isLocationOff, cameraPermission, locationPermission} =
+      getState().device;
+    const isDenied = [cameraPermission, locationPermission].includes('denied');
+    const request =
+      isLocationOff && !isDenied
+        ? permissions.openLocationSettings()
+        : permissions.openAppSettings();
+    return request.catch(cause => {
+      throw new AppError('settingsUnavailable', cause.message, {cause});
+    });
+  };
