@@ -17,7 +17,7 @@ export function assertDiskWritable(device) {
 
 /**
  * Enforces the contract's preconditions over `fileStore`, a flat map of paths
- * in memory or in IndexedDB that only rejects reads of a missing file.
+ * in memory or in IndexedDB that rejects only a missing source file.
  */
 export function createFakeFileSystem(
   device,
@@ -27,12 +27,6 @@ export function createFakeFileSystem(
   const hasDirectory = path =>
     ['', dataDirectory, CACHE_DIRECTORY].includes(path) ||
     fileStore.hasDirectory(path);
-
-  async function assertFileExists(path) {
-    if (!(await fileStore.getInfo(path))) {
-      throw new Error(`File does not exist: ${path}`);
-    }
-  }
 
   async function assertFileAbsent(path) {
     if (await fileStore.getInfo(path)) {
@@ -46,12 +40,8 @@ export function createFakeFileSystem(
     }
   }
 
-  const assertTransferable = (sourcePath, targetPath) =>
-    Promise.all([
-      assertFileExists(sourcePath),
-      assertParentExists(targetPath),
-      assertFileAbsent(targetPath),
-    ]);
+  const assertValidTarget = targetPath =>
+    Promise.all([assertParentExists(targetPath), assertFileAbsent(targetPath)]);
 
   async function makeDirectory(path) {
     if (!(await hasDirectory(path))) {
@@ -66,12 +56,12 @@ export function createFakeFileSystem(
       if (!isCachePath(targetPath)) {
         assertDiskWritable(device);
       }
-      await assertTransferable(sourcePath, targetPath);
+      await assertValidTarget(targetPath);
       await fileStore.renameFile(sourcePath, targetPath);
     },
     async copyFile(sourcePath, targetPath) {
       assertDiskWritable(device);
-      await assertTransferable(sourcePath, targetPath);
+      await assertValidTarget(targetPath);
       await fileStore.copyFile(sourcePath, targetPath, device.getEpochMs());
     },
     deletePath: path => fileStore.deleteTree(path),
