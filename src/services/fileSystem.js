@@ -72,13 +72,18 @@ async function transferToNewPath(nativeTransfer, sourcePath, targetPath) {
 }
 
 export function createFileSystem() {
-  // Keeps one transfer from overwriting or deleting the target of another.
+  // A move deletes its source once it has copied it, so replacing or deleting
+  // its target in the meantime, as after a caller's timeout, would lose the file.
   const pendingTargetPaths = new Set();
 
-  async function transferFile(nativeTransfer, sourcePath, targetPath) {
-    if (pendingTargetPaths.has(targetPath)) {
-      throw new Error(`targetPath "${targetPath}" is being written.`);
+  function assertNoPendingTransfer(path) {
+    if (pendingTargetPaths.has(path)) {
+      throw new Error(`A transfer to path "${path}" is in progress.`);
     }
+  }
+
+  async function transferFile(nativeTransfer, sourcePath, targetPath) {
+    assertNoPendingTransfer(targetPath);
     pendingTargetPaths.add(targetPath);
     try {
       await transferToNewPath(nativeTransfer, sourcePath, targetPath);
@@ -95,7 +100,10 @@ export function createFileSystem() {
       transferFile(RNFS.moveFile, sourcePath, targetPath),
     copyFile: (sourcePath, targetPath) =>
       transferFile(RNFS.copyFile, sourcePath, targetPath),
-    deletePath,
+    async deletePath(path) {
+      assertNoPendingTransfer(path);
+      await deletePath(path);
+    },
     getFileInfo,
     listDirectory,
     readBytes,

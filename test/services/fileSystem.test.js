@@ -64,6 +64,23 @@ describe.each(PLATFORMS)('on %s', platform => {
     expect(fs.readFileSync(TARGET_PATH, 'utf8')).toBe('complete photo');
   });
 
+  test('the target of a slow move cannot be deleted before it ends', async () => {
+    let finishCopy;
+    nativeFs.moveFile.mockImplementationOnce(() => {
+      fs.writeFileSync(TARGET_PATH, 'comp');
+      return new Promise(resolve => (finishCopy = resolve));
+    });
+    const move = fileSystem.moveFile(SOURCE_PATH, TARGET_PATH);
+    await new Promise(setImmediate);
+
+    await expect(fileSystem.deletePath(TARGET_PATH)).rejects.toThrow(
+      'in progress',
+    );
+    finishCopy();
+    await move;
+    expect(fs.existsSync(TARGET_PATH)).toBe(true);
+  });
+
   test('two concurrent moves of one file do not lose it', async () => {
     const results = await Promise.allSettled([
       fileSystem.moveFile(SOURCE_PATH, TARGET_PATH),
