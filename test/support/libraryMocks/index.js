@@ -1,4 +1,4 @@
-// Registers the native half of every library that the adapters use.
+// Registers the native half of every library that the phone entry needs.
 import './appState';
 import './asyncStorage';
 import './blobUtil';
@@ -11,6 +11,7 @@ import './imagePicker';
 import './keepAwake';
 import './localize';
 import './permissions';
+import './safeArea';
 import './share';
 import './viewShot';
 import './visionCamera';
