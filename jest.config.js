@@ -18,5 +18,7 @@ module.exports = {
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   transform: {'\\.mjs$': 'babel-jest'},
   transformIgnorePatterns: [`/node_modules/(?!${ESM_PACKAGES.join('|')})`],
+  // p-queue starts its next task in a microtask, which is no timer.
+  fakeTimers: {doNotFake: ['queueMicrotask']},
   testTimeout: 60000,
 };

@@ -1,4 +1,5 @@
 import {SECOND_MS} from '@constants/limits';
+import {getDistanceM} from '@domain/position';
 import {isAgeWithin} from '@domain/time';
 
 // iOS can go silent at rest, so the watch restarts well before its fix turns red.
@@ -37,6 +38,15 @@ export function createPositionTracker({location, clock, events}) {
     restartTimer = setTimeout(restartWatch, delayMs);
   }
 
+  /** A cached fix from before this foreground period can be from another site. */
+  function isFromThisVisit(cachedFix) {
+    return (
+      cachedFix.timestampMs >= trackingStartMs ||
+      (fix?.isContinuous === true &&
+        getDistanceM(fix, cachedFix) <= fix.accuracyM)
+    );
+  }
+
   function handleFix(nextFix) {
     const nowMs = clock.readTime().epochMs;
     const isLive = isAgeWithin(
@@ -47,9 +57,7 @@ export function createPositionTracker({location, clock, events}) {
       scheduleRestart(SILENCE_RESTART_MS);
     }
     setSwitchOff(false);
-    // A cached fix from before this foreground period can be from another site.
-    const isContinuous = isLive || nextFix.timestampMs >= trackingStartMs;
-    setFix({...nextFix, isContinuous});
+    setFix({...nextFix, isContinuous: isLive || isFromThisVisit(nextFix)});
   }
 
   function handleError({code}) {
