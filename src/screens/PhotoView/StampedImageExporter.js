@@ -10,18 +10,27 @@ import {useAction} from '@hooks/useAction';
 import {toastShown} from '@redux/slices/feedbackSlice';
 import {shareStampedView} from '@redux/thunks/shareThunks';
 
-// Larger views can come out blank on iOS. Smaller originals are enlarged to the
-// minimum, which keeps their stamp legible.
-const MAX_LONG_EDGE = 2048;
+// Larger views can come out blank on iOS. A panorama may be longer, and a small
+// original is enlarged, so that the stamp stays legible on both.
+const LONG_EDGE = 2048;
+const PANORAMA_LONG_EDGE = 4096;
+const PANORAMA_ELONGATION = 4;
 const MIN_LONG_EDGE = 1024;
+// A whole number of dp at densities 2 and 3, where a fraction leaves a blank edge.
+const PIXEL_STEP = 6;
 const DISPLAY_TIMEOUT_MS = 15 * SECOND_MS;
 
+const toDp = length =>
+  (Math.ceil(length / PIXEL_STEP) * PIXEL_STEP) / PixelRatio.get();
+
 function getViewSize(photo) {
-  const originalEdge =
-    Math.max(photo.pixelWidth, photo.pixelHeight) || Infinity;
-  const edge = Math.max(MIN_LONG_EDGE, Math.min(originalEdge, MAX_LONG_EDGE));
-  const pixels = fitSize(getAspectRatio(photo), {width: edge, height: edge});
-  const toDp = length => Math.max(1, Math.round(length)) / PixelRatio.get();
+  const aspectRatio = getAspectRatio(photo);
+  const isPanorama =
+    Math.max(aspectRatio, 1 / aspectRatio) >= PANORAMA_ELONGATION;
+  const maxEdge = isPanorama ? PANORAMA_LONG_EDGE : LONG_EDGE;
+  const originalEdge = Math.max(photo.pixelWidth, photo.pixelHeight) || maxEdge;
+  const edge = Math.max(MIN_LONG_EDGE, Math.min(originalEdge, maxEdge));
+  const pixels = fitSize(aspectRatio, {width: edge, height: edge});
   return {width: toDp(pixels.width), height: toDp(pixels.height)};
 }
 
@@ -74,6 +83,7 @@ export default function StampedImageExporter({photo, onDone}) {
       <StampedPhoto
         photo={photo}
         size={size}
+        contentFit={photo.pixelWidth ? 'cover' : 'contain'}
         cachePolicy="none"
         onDisplay={() => setIsPhotoShown(true)}
         onFailure={failExport}
