@@ -3,7 +3,7 @@ const {SOURCE_DIRECTORIES} = require('./aliases');
 const REACT_FREE_DIRECTORIES = SOURCE_DIRECTORIES.slice(
   SOURCE_DIRECTORIES.indexOf('capture'),
   SOURCE_DIRECTORIES.indexOf('domain') + 1,
-);
+).filter(name => name !== 'services');
 
 const getDirectoryPatterns = name => [
   `@${name}/*`,
