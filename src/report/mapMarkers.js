@@ -3,6 +3,7 @@ import {getDistanceM, hasPosition} from '@domain/position';
 // The Maps Static API takes one of these characters as a marker's label.
 const MARKER_LABELS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ0123456789';
 const MIN_RADIUS_M = 10;
+const RADIUS_GROWTH_FACTOR = 1.25;
 
 // Pins that are closer than this fraction of the mapped extent hide each other.
 const RADIUS_PER_EXTENT = 1 / 25;
@@ -15,13 +16,13 @@ function groupByDistance(entries, radiusM) {
     );
     if (nearbyGroup) {
       nearbyGroup.push(entry);
-    } else {
+    } else if (groups.length < MARKER_LABELS.length) {
       groups.push([entry]);
+    } else {
+      return groupByDistance(entries, radiusM * RADIUS_GROWTH_FACTOR);
     }
   }
-  return groups.length > MARKER_LABELS.length
-    ? groupByDistance(entries, radiusM * 1.25)
-    : groups;
+  return groups;
 }
 
 /** A marker has the measured position of its first photo, never an average. */

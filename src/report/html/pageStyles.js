@@ -69,7 +69,11 @@ footer, .running, .secondary { color: ${PAPER_COLORS.secondaryText}; }
 .beside { display: flex; align-items: flex-start; }
 .beside .caption { flex: 1; margin-left: ${COLUMN_GAP}px; }
 .stacked .caption, .note, .map { margin-top: ${TEXT_GAP}px; }
-.frame { position: relative; flex: none; display: flex; flex-direction: column; }
+.map img { margin: 0 auto; }
+.frame {
+  position: relative; flex: none; display: flex; flex-direction: column;
+  outline: 1px solid ${PAPER_COLORS.rule};
+}
 .picture {
   display: flex; align-items: center; justify-content: center;
   background: ${PAPER_COLORS.tint};

@@ -8,6 +8,8 @@ import {
 const {textSize, strongTextSize, markerTextSize} = STAMP_METRICS;
 const {margin, padding, gap, radius, logoSize, outlineWidth} = STAMP_METRICS;
 
+const OUTLINE_SHADOW_COUNT = 8;
+
 const TAG_ICON =
   '<svg viewBox="0 0 12 12"><path fill-rule="evenodd" d="M1 1h5l5.5 5.5-5 5L1 6zM3.5 2.5a1 1 0 100 2 1 1 0 000-2z"/></svg>';
 
@@ -27,20 +29,28 @@ const STAMP_TEMPLATE = `
 // The stamp's font size follows the image, so every other size is in em.
 const toEm = fraction => `${(fraction / textSize).toFixed(3)}em`;
 
+/** Sharp shadows stay text in the PDF, whereas a stroke or a blur adds tens of kB per stamp. */
+function buildOutlineStyle(color) {
+  const shadows = Array.from({length: OUTLINE_SHADOW_COUNT}, (_, index) => {
+    const angle = (2 * Math.PI * index) / OUTLINE_SHADOW_COUNT;
+    return `${toEm(outlineWidth * Math.cos(angle))} ${toEm(outlineWidth * Math.sin(angle))} ${color}`;
+  });
+  return `font-weight: 700; text-shadow: ${shadows.join(', ')};`;
+}
+
 function buildPanelStyle({isBanner, backgroundColor, outlineColor}) {
   const shape = isBanner
     ? `flex: 1; padding: ${toEm(padding)} ${toEm(margin)};`
     : `margin: 0 ${toEm(margin)}; border-radius: ${toEm(radius)};
        padding: ${backgroundColor ? toEm(padding) : 0};`;
-  const outline = outlineColor
-    ? `-webkit-text-stroke: ${toEm(2 * outlineWidth)} ${outlineColor}; paint-order: stroke fill;`
-    : '';
+  const outline = outlineColor ? buildOutlineStyle(outlineColor) : '';
   return `${shape} ${outline} background: ${backgroundColor ?? 'none'};`;
 }
 
+/** The stamp lies above the watermark, which must not obscure a measured value. */
 export const buildStampStyles = theme => `
 .stamp {
-  position: absolute; left: 0; right: 0; display: flex;
+  position: absolute; z-index: 1; left: 0; right: 0; display: flex;
   margin: ${theme.isBanner ? 0 : toEm(margin)} 0;
   line-height: ${STAMP_LINE_HEIGHT}; color: ${theme.textColor};
 }
@@ -48,11 +58,11 @@ export const buildStampStyles = theme => `
 .stamp-bottom { bottom: 0; }
 .stamp-adjacent { position: relative; }
 .stamp-right, .stamp-right div { justify-content: flex-end; text-align: right; }
-.stamp-panel { ${buildPanelStyle(theme)} font-weight: 500; }
+.stamp-panel { font-weight: 500; ${buildPanelStyle(theme)} }
 .stamp-panel b { font-size: ${toEm(strongTextSize)}; }
 .stamp-marker {
   display: inline-block; padding: 0 0.4em; border-radius: 0.3em;
-  font-size: ${toEm(markerTextSize)}; font-weight: 700; -webkit-text-stroke: 0;
+  font-size: ${toEm(markerTextSize)}; font-weight: 700; text-shadow: none;
   color: ${theme.markerTextColor}; background: ${theme.markerColor};
 }
 .stamp-label-row {

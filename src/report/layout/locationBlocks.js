@@ -59,8 +59,7 @@ const buildCoordinateTable = ({entries, translate}) => ({
 export function addLocationBlocks(pageList, content) {
   const {map, paper, translate} = content;
   const width = paper.contentWidth;
-  const height = Math.round((width * MAP_SIZE.height) / MAP_SIZE.width);
-  const mapImage = map.source ? {source: map.source, width, height} : null;
+  const mapImage = map.source ? {source: map.source, ...MAP_SIZE} : null;
   const heading = translate('report.locations');
   const notice = map.isUnavailable ? translate('report.mapUnavailable') : '';
   pageList.startPage();
@@ -68,7 +67,7 @@ export function addLocationBlocks(pageList, content) {
     {locations: {heading, notice, mapImage}},
     getTextHeight(heading, TEXT_STYLES.heading, width) +
       getTextHeight(notice, TEXT_STYLES.body, width) +
-      (mapImage ? TEXT_GAP + height : 0),
+      (mapImage ? TEXT_GAP + mapImage.height : 0),
   );
   const buildTable = mapImage ? buildMarkerTable : buildCoordinateTable;
   addTableBlocks(pageList, buildTable(content), width);

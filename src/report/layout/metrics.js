@@ -26,4 +26,4 @@ export const TEXT_GAP = 6;
 export const CELL = {verticalPadding: 5, sidePadding: 8, ruleWidth: 1};
 
 /** Also the `size` of the map request, so that the image is never cropped. */
-export const MAP_SIZE = {width: 640, height: 560};
+export const MAP_SIZE = {width: 640, height: 640};

@@ -17,11 +17,12 @@ export function layOutFrame({image, stamp}, {contentWidth, maxHeight}) {
     ? PLACEHOLDER_ASPECT_RATIO
     : image.width / image.height;
   const isPanorama = aspectRatio > PANORAMA_ASPECT_RATIO;
-  const imageSize = fitSize(aspectRatio, {
+  const {width, height} = fitSize(aspectRatio, {
     width: contentWidth - (isPanorama ? 0 : MIN_CAPTION_WIDTH + COLUMN_GAP),
     height: maxHeight,
   });
-  const shortEdge = Math.min(imageSize.width, imageSize.height);
+  const imageSize = {width: Math.ceil(width), height: Math.ceil(height)};
+  const shortEdge = Math.min(width, height);
   // An enlarged banner would hide most of a panorama, so it adjoins the image.
   const isStampAdjacent =
     isPanorama && stamp.theme.isBanner && shortEdge < MIN_STAMP_EDGE;

@@ -9,12 +9,14 @@ const WIDTH_CLASSES = [
   [/[a-z\dà-åç-ÿ]/, 0.62],
   [/[ -~]/, 0.8],
   [/[\u0300-\u036f]|\u200d|\ufe0f/, 0],
+  [/[\u0620-\u064a]/, 0.95],
   [/[\u00a0-\u017f\u0370-\u045f\u0590-\u05ff]/, 1.1],
   [/[\u3000-\u9fff\uac00-\ud7af\uff00-\uffef]/, 1.1],
   [/\ufdfd/, 12],
   [/[\u102a\u2e3a\u2e3b\ua9c1-\ua9c5\ufd50-\ufdfc]/, 3.5],
-  // Cuneiform and hieroglyphs, by their high surrogate.
-  [/^[\ud808-\ud811]/, 5],
+  [/[\u0b94\u0bf5\u0bf8\u0d10\u0d5d\u0d78\u17d8\u1b46\u1b4b]/, 2.4],
+  // Historic scripts such as cuneiform, by their high surrogate.
+  [/^[\ud800-\ud811]/, 5],
 ];
 const DEFAULT_WIDTH_EM = 1.7;
 const BOLD_FACTOR = 1.1;
