@@ -7,7 +7,7 @@ import {
 } from 'react';
 import {Platform} from 'react-native';
 import {Camera, usePhotoOutput} from 'react-native-vision-camera';
-import {ignoreError} from './ignoreError';
+import {ignoreError} from '@domain/errors';
 
 // iOS offers digital zoom beyond 100x, which leaves no usable detail.
 const MAX_ZOOM = 10;

@@ -1,5 +1,5 @@
 import {createRef} from 'react';
-import {ignoreError} from './ignoreError';
+import {ignoreError} from '@domain/errors';
 import VisionCameraPreview from './VisionCameraPreview';
 
 async function captureToFile(photoOutput, {flashMode, onExposure}) {

@@ -1,6 +1,6 @@
 import PQueue from 'p-queue';
 import pTimeout from 'p-timeout';
-import {ignoreError} from './ignoreError';
+import {ignoreError} from '@domain/errors';
 
 const LOG_KEY = 'crashLog';
 const MAX_EVENT_COUNT = 50;

@@ -1,7 +1,7 @@
 import * as RNFS from '@dr.pogodin/react-native-fs';
 import {fromByteArray, toByteArray} from 'base64-js';
+import {ignoreError} from '@domain/errors';
 import {toFileUrl} from './fileUrl';
-import {ignoreError} from './ignoreError';
 
 /** unlink rejects for a missing path, and resolves on Android when it fails. */
 async function deletePath(path) {

@@ -1,5 +1,5 @@
 import {ImpactFeedbackStyle, impactAsync} from 'expo-haptics';
-import {ignoreError} from './ignoreError';
+import {ignoreError} from '@domain/errors';
 
 export function createHaptics() {
   return {

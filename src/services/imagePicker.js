@@ -1,6 +1,6 @@
 import {launchImageLibrary} from 'react-native-image-picker';
+import {ignoreError} from '@domain/errors';
 import {toFilePath} from './fileUrl';
-import {ignoreError} from './ignoreError';
 
 const PICKER_OPTIONS = {
   mediaType: 'photo',

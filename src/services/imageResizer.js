@@ -1,8 +1,8 @@
 import {Image} from 'expo-image';
 import {ImageManipulator} from 'expo-image-manipulator';
 import {Platform} from 'react-native';
+import {ignoreError} from '@domain/errors';
 import {toFilePath, toFileUrl} from './fileUrl';
-import {ignoreError} from './ignoreError';
 
 /** `trackObject` receives each native object that the caller must release. */
 async function renderWithinLimit(sourceUrl, maxLongEdge, trackObject) {

@@ -1,5 +1,5 @@
 import {activateKeepAwakeAsync, deactivateKeepAwake} from 'expo-keep-awake';
-import {ignoreError} from './ignoreError';
+import {ignoreError} from '@domain/errors';
 
 export function createKeepAwake() {
   let requestCount = 0;

@@ -8,7 +8,7 @@ import {
   openSettings,
   requestMultiple,
 } from 'react-native-permissions';
-import {ignoreError} from './ignoreError';
+import {ignoreError} from '@domain/errors';
 
 const {ANDROID, IOS} = PERMISSIONS;
 
