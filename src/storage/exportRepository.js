@@ -1,10 +1,15 @@
-import {getExportIndexKey, getExportLogKey} from './keys';
-
-const EMPTY_INDEX = {exportIds: [], lastReportPaths: []};
+import {getExportIndexKey, getExportLogKey, getExportLogPrefix} from './keys';
 
 export function createExportRepository({records, events}) {
-  const readIndex = async jobId =>
-    (await records.readRecord(getExportIndexKey(jobId))) ?? EMPTY_INDEX;
+  async function readIndex(jobId) {
+    const key = getExportIndexKey(jobId);
+    const index = await records.readRecord(key);
+    if (!records.isUnreadable(key)) {
+      return index ?? {exportIds: [], lastReportPaths: []};
+    }
+    const exportIds = await records.listIds(getExportLogPrefix(jobId));
+    return records.repairRecord(key, {exportIds, lastReportPaths: []});
+  }
 
   /** Resolves to the relative paths of the job's last report, one per part. */
   async function loadLastReportPaths(jobId) {
@@ -16,8 +21,9 @@ export function createExportRepository({records, events}) {
   /** Stores `exportLog` and makes `lastReportPaths` the job's last report. */
   async function insertExportLog(exportLog, lastReportPaths) {
     const {id, jobId} = exportLog;
-    await records.updateRecord(getExportIndexKey(jobId), index => ({
-      exportIds: [...(index ?? EMPTY_INDEX).exportIds, id],
+    const index = await readIndex(jobId);
+    await records.updateRecord(getExportIndexKey(jobId), stored => ({
+      exportIds: [...(stored ?? index).exportIds, id],
       lastReportPaths,
     }));
     events.emit('lastReportChanged', {jobId, lastReportPaths});

@@ -1,4 +1,4 @@
-import {ignoreError, LockedFieldError} from '@domain/errors';
+import {LockedFieldError} from '@domain/errors';
 import {buildJob} from '@domain/job';
 import {getJobKey, KEYS} from './keys';
 import {applyPatch, assertWritable} from './schema';
@@ -33,11 +33,7 @@ export function createJobRepository({
     if (!records.isUnreadable(KEYS.jobIndex)) {
       return jobIds ?? [];
     }
-    const scannedIds = await records.listIds('job');
-    await records
-      .updateRecord(KEYS.jobIndex, stored => stored ?? scannedIds)
-      .catch(ignoreError);
-    return scannedIds;
+    return records.repairRecord(KEYS.jobIndex, await records.listIds('job'));
   }
 
   async function updateJobIndex(updateIds) {
@@ -56,9 +52,7 @@ export function createJobRepository({
       ...buildJob({id, startedAt: createdAt, startUtcOffsetMin, createdAt}),
       status: 'closed',
     };
-    return records
-      .updateRecord(getJobKey(id), stored => stored ?? job)
-      .catch(() => job);
+    return records.repairRecord(getJobKey(id), job);
   }
 
   async function readJobs(jobIds) {

@@ -10,8 +10,9 @@ export const getJobKey = jobId => `job:${jobId}`;
 export const getPhotoKey = photoId => `photo:${photoId}`;
 export const getPhotoIndexKey = jobId => `photoIndex:${jobId}`;
 export const getExportIndexKey = jobId => `exportIndex:${jobId}`;
+export const getExportLogPrefix = jobId => `exportLog:${jobId}`;
 export const getExportLogKey = (jobId, exportId) =>
-  `exportLog:${jobId}:${exportId}`;
+  `${getExportLogPrefix(jobId)}:${exportId}`;
 
 export function parseKey(key) {
   const [type, id] = key.split(':');

@@ -1,6 +1,5 @@
 import PQueue from 'p-queue';
 import {compareSortIndex} from '@domain/collections';
-import {ignoreError} from '@domain/errors';
 import {getPhotoIndexKey, getPhotoKey} from './keys';
 
 const EMPTY_INDEX = {photoIds: [], nextSortIndex: 0};
@@ -18,14 +17,10 @@ export function createPhotoIndexes({records}) {
     const photos = (await records.readRecords(photoIds.map(getPhotoKey)))
       .filter(photo => photo?.jobId === jobId)
       .sort(compareSortIndex);
-    const index = {
+    return records.repairRecord(getPhotoIndexKey(jobId), {
       photoIds: photos.map(photo => photo.id),
       nextSortIndex: (photos.at(-1)?.sortIndex ?? -1) + 1,
-    };
-    await records
-      .updateRecord(getPhotoIndexKey(jobId), stored => stored ?? index)
-      .catch(ignoreError);
-    return index;
+    });
   }
 
   async function readIndex(jobId) {

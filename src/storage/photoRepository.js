@@ -107,8 +107,9 @@ export function createPhotoRepository({
     const {id, jobId} = fields;
     const key = getPhotoKey(id);
     return indexes.runExclusive(async () => {
+      // An unreadable record counts as unused, so that its journal entry restores it.
       const isUsed = (await records.readRecord(key)) !== null;
-      if (isUsed || records.isUnreadable(key) || deletedIds.has(id)) {
+      if (isUsed || deletedIds.has(id)) {
         throw new LockedFieldError('id');
       }
       if (fields.label) {

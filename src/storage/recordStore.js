@@ -1,91 +1,60 @@
 import uuid from 'react-native-uuid';
-import {splitIntoBatches} from '@domain/collections';
-import {ignoreError} from '@domain/errors';
-import {guardCall} from './guardService';
 import {createKeyLocks} from './keyLocks';
 import {parseKey} from './keys';
 import {isValidRecord, parseRecord} from './schema';
+import {createTextStore} from './textStore';
 
-const MAX_BATCH_SIZE = 500;
+function serializeRecord(key, value) {
+  if (value !== null && !isValidRecord(key, value)) {
+    throw new TypeError(`Value for key "${key}" does not match the schema`);
+  }
+  return value === null ? null : JSON.stringify(value);
+}
 
 /**
  * Cached JSON records over the key-value store, with access serialized per key.
- * A missing or unreadable record reads as null.
+ * A missing or unreadable record reads as null, and a failed write changes nothing.
  */
 export function createRecordStore(keyValueStore, events) {
+  const textStore = createTextStore(keyValueStore);
   const cache = new Map();
   const unreadableTexts = new Map();
   const runExclusive = createKeyLocks();
 
-  function cacheText(key, text) {
-    const value = text === null ? null : parseRecord(key, text);
-    if (value === undefined && !unreadableTexts.has(key)) {
-      unreadableTexts.set(key, text);
-      events.emit('recordUnreadable', parseKey(key).type);
-    }
-    cache.set(key, value ?? null);
-  }
+  // Frozen, because the next write would store a caller's mutation.
+  const cacheValue = (key, value) => cache.set(key, Object.freeze(value));
 
   async function loadValues(keys) {
     const uncachedKeys = keys.filter(key => !cache.has(key));
-    for (const batch of splitIntoBatches(uncachedKeys, MAX_BATCH_SIZE)) {
-      const texts = await guardCall('getMany', keyValueStore.getMany(batch));
-      batch.forEach(key => cacheText(key, texts[key] ?? null));
+    for (const [key, text] of await textStore.readEntries(uncachedKeys)) {
+      const value = text === null ? null : parseRecord(key, text);
+      if (value === undefined) {
+        unreadableTexts.set(key, text);
+        events.emit('recordUnreadable', parseKey(key).type);
+      }
+      cacheValue(key, value ?? null);
     }
     return keys.map(key => cache.get(key));
   }
 
-  /** A write that lands after its timeout may have replaced a newer value. */
-  function restoreCachedValues(keys) {
-    return runExclusive(keys, () =>
-      storeEntries(
-        keys.filter(key => cache.has(key)).map(key => [key, cache.get(key)]),
-      ),
-    );
-  }
-
-  async function commitBatch(name, entries, request) {
-    try {
-      await guardCall(name, request);
-    } catch (error) {
-      // Any part of the batch may be stored, so the next access reads it again.
-      const keys = entries.map(([key]) => key);
-      keys.forEach(key => cache.delete(key));
-      request.then(() => restoreCachedValues(keys)).catch(ignoreError);
-      throw error;
-    }
-    for (const [key, value] of entries) {
-      cache.set(key, value);
-      unreadableTexts.delete(key);
-    }
-  }
-
-  async function writeBatch(entries) {
-    const texts = {};
-    for (const [key, value] of entries) {
-      if (!isValidRecord(key, value)) {
-        throw new TypeError(`Value for key "${key}" does not match the schema`);
-      }
+  async function storeEntries(entries) {
+    const textEntries = entries.map(([key, value]) => [
+      key,
+      serializeRecord(key, value),
+    ]);
+    for (const [key] of entries) {
       if (unreadableTexts.has(key)) {
         const backupKey = `unreadable:${key}:${uuid.v4()}`;
-        const text = unreadableTexts.get(key);
-        await guardCall('setItem', keyValueStore.setItem(backupKey, text));
+        await textStore.writeEntries([[backupKey, unreadableTexts.get(key)]]);
       }
-      texts[key] = JSON.stringify(value);
     }
-    await commitBatch('setMany', entries, keyValueStore.setMany(texts));
+    await textStore.writeEntries(textEntries);
+    entries.forEach(([key, value]) => commitValue(key, value));
   }
 
-  async function storeEntries(entries) {
-    const writes = entries.filter(([, value]) => value !== null);
-    const removals = entries.filter(([, value]) => value === null);
-    for (const batch of splitIntoBatches(writes, MAX_BATCH_SIZE)) {
-      await writeBatch(batch);
-    }
-    for (const batch of splitIntoBatches(removals, MAX_BATCH_SIZE)) {
-      const keys = batch.map(([key]) => key);
-      await commitBatch('removeMany', batch, keyValueStore.removeMany(keys));
-    }
+  function commitValue(key, value) {
+    cacheValue(key, value);
+    unreadableTexts.delete(key);
   }
 
   const readRecords = keys => runExclusive(keys, () => loadValues(keys));
@@ -107,23 +76,36 @@ export function createRecordStore(keyValueStore, events) {
     });
   }
 
-  /** Scans every key, so it serves repair only. */
-  async function listIds(type) {
-    const keys = await guardCall('getAllKeys', keyValueStore.getAllKeys());
-    return keys
-      .map(parseKey)
-      .filter(key => key.type === type)
-      .map(key => key.id);
+  const updateRecord = async (key, updateValue) =>
+    (await updateRecords([key], updateValue))[0];
+
+  /** Replaces an unreadable record. Resolves to its value, also on a full disk. */
+  const repairRecord = (key, value) =>
+    updateRecord(key, stored => stored ?? value).catch(() => value);
+
+  /** Serves the user's deletes, so it keeps no backup of an unreadable record. */
+  function removeRecords(keys) {
+    return runExclusive(keys, async () => {
+      await loadValues(keys);
+      await textStore.writeEntries(keys.map(key => [key, null]));
+      keys.forEach(key => commitValue(key, null));
+    });
+  }
+
+  /** Resolves to what follows `prefix:` in each key. It scans every key, so it serves repair only. */
+  async function listIds(prefix) {
+    return (await textStore.listKeys())
+      .filter(key => key.startsWith(`${prefix}:`))
+      .map(key => key.slice(prefix.length + 1));
   }
 
   return {
     readRecords,
     readRecord: async key => (await readRecords([key]))[0],
     updateRecords,
-    updateRecord: async (key, updateValue) =>
-      (await updateRecords([key], updateValue))[0],
-    removeRecords: keys =>
-      runExclusive(keys, () => storeEntries(keys.map(key => [key, null]))),
+    updateRecord,
+    repairRecord,
+    removeRecords,
     isUnreadable: key => unreadableTexts.has(key),
     listIds,
   };
