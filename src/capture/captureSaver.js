@@ -1,4 +1,5 @@
 import {ignoreError} from '@domain/errors';
+import {inspectImage} from '@importer/inspectImage';
 
 /**
  * Turns journal entries into stored photos. Every step is safe to repeat, so a
@@ -26,18 +27,32 @@ export function createCaptureSaver({storage, jobLifecycle, events, onSaved}) {
     return photos.insertPhoto({...photo, jobId: job.id});
   }
 
-  /** Resolves to the Photo, or to null when the entry has no file. */
-  async function storeEntry({photo, temporaryPath}) {
-    const [storedPhoto, hasFile] = await Promise.all([
-      photos.findPhoto(photo.id),
-      files.storeFile(temporaryPath, photo.filePath),
-    ]);
+  async function isFileTruncated({filePath}) {
+    try {
+      await inspectImage(files, files.resolvePath(filePath));
+      return false;
+    } catch (error) {
+      if (error.code === 'readFailed') {
+        throw error;
+      }
+      return error.code === 'imageTruncated';
+    }
+  }
+
+  /** Resolves to the Photo, or to null when the entry has no complete file. */
+  async function storeEntry({photo, temporaryPath}, purpose) {
+    // Recovery finds a moved or half-moved file only through its journal entry.
+    const storedPhoto = await photos
+      .findPhoto(photo.id)
+      .finally(() => journal.waitForWrites(photo.id));
     if (storedPhoto) {
-      // An insert that landed after its timeout was never published.
-      await photos.loadPhotos(storedPhoto.jobId);
       return storedPhoto;
     }
-    return hasFile ? insertRecord(photo) : null;
+    const isFileComplete =
+      (await files.storeFile(temporaryPath, photo.filePath)) &&
+      // The OS can clear the source of an interrupted move from the cache.
+      !(purpose === 'retry' && (await isFileTruncated(photo)));
+    return isFileComplete ? insertRecord(photo) : null;
   }
 
   /** Call it from a task of jobLifecycle.runInOrder(). Never rejects. */
@@ -45,7 +60,7 @@ export function createCaptureSaver({storage, jobLifecycle, events, onSaved}) {
     const {id, source} = entry.photo;
     let photo;
     try {
-      photo = await storeEntry(entry);
+      photo = await storeEntry(entry, purpose);
     } catch {
       unsavedEntries.set(id, entry);
       publishUnsavedCount();
