@@ -48,8 +48,9 @@ export function createJobLifecycle({storage, clock}) {
       startUtcOffsetMin: firstCapture?.utcOffsetMin ?? time.utcOffsetMin,
       createdAt,
     });
-    await jobs.insertJob(job);
+    // In this order an interruption leaves a stale id, and no empty job per retry.
     await settings.updateSettings({currentJobId: job.id});
+    await jobs.insertJob(job);
     return job;
   }
 

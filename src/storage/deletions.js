@@ -54,17 +54,27 @@ export function createDeletions({
     };
   }
 
-  // Files go first: they free the space that a full database needs for a removal.
-  async function purgePhotos({photoIds, filePaths}) {
-    await deleteFiles(filePaths);
+  function markPhotosDeleted(jobId, photoIds) {
     photoIds.forEach(id => deletedIds.add(id));
+    events.emit('photosRemoved', {jobId, photoIds});
+  }
+
+  function markJobDeleted({id}) {
+    deletedIds.add(id);
+    events.emit('jobRemoved', id);
+  }
+
+  // Files go first: they free the space that a full database needs for a removal.
+  async function purgePhotos(jobId, {photoIds, filePaths}) {
+    await deleteFiles(filePaths);
     await journal.removeEntries(photoIds).catch(ignoreError);
     await records.removeRecords(photoIds.map(getPhotoKey));
+    markPhotosDeleted(jobId, photoIds);
   }
 
   async function purgeJob({id}) {
     await deleteFiles([getReportDirectory(id)]);
-    await purgePhotos(await listJobContents(id));
+    await purgePhotos(id, await listJobContents(id));
     await exportLogs.removeExportLogs(id);
     await records.removeRecords([getPhotoIndexKey(id)]);
     await records.removeRecords([getJobKey(id)]);
@@ -72,23 +82,17 @@ export function createDeletions({
 
   const stepsByType = {
     photo: {
-      purgeData: ({id, filePath}) =>
-        purgePhotos({photoIds: [id], filePaths: [filePath]}),
+      purgeData: ({id, jobId, filePath}) =>
+        purgePhotos(jobId, {photoIds: [id], filePaths: [filePath]}),
       removeFromIndex: ({id, jobId}) => indexes.removePhotoIds(jobId, [id]),
-      publishRemoval: ({id, jobId}) =>
-        events.emit('photosRemoved', {jobId, photoIds: [id]}),
+      markDeleted: ({id, jobId}) => markPhotosDeleted(jobId, [id]),
     },
     job: {
       purgeData: purgeJob,
       removeFromIndex: ({id}) => jobs.removeJobId(id),
-      publishRemoval: ({id}) => events.emit('jobRemoved', id),
+      markDeleted: markJobDeleted,
     },
   };
-
-  function markDeleted(tombstone) {
-    deletedIds.add(tombstone.id);
-    stepsByType[tombstone.type].publishRemoval(tombstone);
-  }
 
   async function completeDeletion(tombstone) {
     await stepsByType[tombstone.type].purgeData(tombstone);
@@ -102,7 +106,7 @@ export function createDeletions({
       await tombstones
         .writeEntry(tombstone.id, tombstone)
         .catch(() => stepsByType[tombstone.type].purgeData(tombstone));
-      markDeleted(tombstone);
+      stepsByType[tombstone.type].markDeleted(tombstone);
       await completeDeletion(tombstone).catch(ignoreError);
     });
   }
