@@ -5,8 +5,8 @@ import {
   STAMP_METRICS,
 } from '@constants/stampThemes';
 
-const {textSize, strongTextSize, markerTextSize} = STAMP_METRICS;
-const {margin, padding, gap, radius, logoSize, outlineWidth} = STAMP_METRICS;
+const {textSize, strongTextSize, markerTextSize, outlineWidth} = STAMP_METRICS;
+const {margin, padding, gap, radius, logoSize, logoMaxWidth} = STAMP_METRICS;
 
 const OUTLINE_SHADOW_COUNT = 8;
 
@@ -39,10 +39,11 @@ function buildOutlineStyle(color) {
 }
 
 function buildPanelStyle({isBanner, backgroundColor, outlineColor}) {
+  const verticalPadding = toEm(0.75 * padding);
   const shape = isBanner
-    ? `flex: 1; padding: ${toEm(padding)} ${toEm(margin)};`
+    ? `flex: 1; padding: ${verticalPadding} ${toEm(margin)};`
     : `margin: 0 ${toEm(margin)}; border-radius: ${toEm(radius)};
-       padding: ${backgroundColor ? toEm(padding) : 0};`;
+       padding: ${backgroundColor ? `${verticalPadding} ${toEm(padding)}` : 0};`;
   const outline = outlineColor ? buildOutlineStyle(outlineColor) : '';
   return `${shape} ${outline} background: ${backgroundColor ?? 'none'};`;
 }
@@ -61,7 +62,7 @@ export const buildStampStyles = theme => `
 .stamp-panel { font-weight: 500; ${buildPanelStyle(theme)} }
 .stamp-panel b { font-size: ${toEm(strongTextSize)}; }
 .stamp-marker {
-  display: inline-block; padding: 0 0.4em; border-radius: 0.3em;
+  display: inline-block; padding: 0 ${toEm(gap)}; border-radius: ${toEm(radius / 2)};
   font-size: ${toEm(markerTextSize)}; font-weight: 700; text-shadow: none;
   color: ${theme.markerTextColor}; background: ${theme.markerColor};
 }
@@ -73,13 +74,13 @@ export const buildStampStyles = theme => `
 .stamp-bottom .stamp-label-row { bottom: 100%; }
 .stamp-label, .stamp-company { display: flex; align-items: center; font-weight: 700; }
 .stamp-label {
-  padding: 0.15em ${toEm(padding)}; border-radius: 0.85em;
+  padding: ${toEm(gap / 2)} ${toEm(padding)}; border-radius: ${toEm(2 * radius)};
   color: ${STAMP_LABEL_COLORS.textColor}; background: ${STAMP_LABEL_COLORS.backgroundColor};
 }
 .stamp-label svg { flex: none; width: 1em; height: 1em; fill: currentColor; }
 .stamp-company { margin-top: ${toEm(gap / 2)}; }
 .stamp-company img {
-  flex: none; height: ${toEm(logoSize)}; max-width: ${toEm(3 * logoSize)}; object-fit: contain;
+  flex: none; height: ${toEm(logoSize)}; max-width: ${toEm(logoMaxWidth)}; object-fit: contain;
 }
 .stamp svg + bdi, .stamp img + bdi { margin-left: ${toEm(gap)}; }
 `;
