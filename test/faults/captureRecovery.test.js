@@ -237,3 +237,12 @@ test('an unsaved capture whose job is deleted is saved in a new job', async () =
   await app.runThunk(retryUnsavedCaptures());
   expectSavedExposures(app, app.exposures.slice(1));
 });
+
+test('a capture is shown as not saved only once its journal entry is stored', async () => {
+  const app = await captureWithFaults([
+    {type: 'hangBefore', pattern: /^setMany.*journal/},
+    {type: 'failBefore', pattern: /^getMany.*photo:/},
+  ]);
+  expect(app.getState().camera.unsavedCount).toBe(1);
+  expectSavedExposures(await app.restartApp(), app.exposures);
+});

@@ -12,7 +12,7 @@ import {
 } from './support/modelChecks';
 import {COMMANDS} from './support/modelCommands';
 
-const RUN_COUNT = Number(process.env.MODEL_RUN_COUNT ?? 60);
+const RUN_COUNT = Number(process.env.MODEL_RUN_COUNT ?? 100);
 const SEED = Number(process.env.MODEL_SEED ?? 1);
 const TEST_TIMEOUT_MS = 60000 + RUN_COUNT * 1000;
 
@@ -68,7 +68,7 @@ function createRunner() {
     app.device.setState(DISK_STATES[diskState]);
   }
 
-  // The one excluded case: a second fault between a late write and its rollback.
+  // Excludes a second fault between a late write and its rollback: a known limit.
   function handleLateCall({name}) {
     if (name === 'setMany' || name === 'removeMany') {
       hasLateWrite = true;
