@@ -26,10 +26,20 @@ function toErrorCode({code, message}) {
 }
 
 /**
+ * A cached position must keep its timestamp. iOS can deliver several, and uses
+ * the device clock. Android's providers can use GPS time, which can differ from
+ * it, so there every position after the first is dated on arrival.
+ */
+function getMeasurementTimeMs({timestamp, isFirst, nowMs}) {
+  if (isFirst) {
+    return Math.floor(timestamp);
+  }
+  return Platform.OS === 'ios' ? Math.min(Math.floor(timestamp), nowMs) : nowMs;
+}
+
+/**
  * Returns a function that converts each position of one native watch to a fix,
- * or to null if it is unusable. The first position can come from a cache, so it
- * keeps its timestamp. Later ones are dated on arrival, because the provider's
- * clock can differ from the device's.
+ * or to null if it is unusable.
  */
 function createFixConverter() {
   let previousTimestamp = null;
@@ -41,7 +51,7 @@ function createFixConverter() {
     const nowMs = Date.now();
     const isFirst = previousTimestamp === null;
     const isRepeated = !isFirst && timestamp <= previousTimestamp;
-    const timestampMs = isFirst ? Math.floor(timestamp) : nowMs;
+    const timestampMs = getMeasurementTimeMs({timestamp, isFirst, nowMs});
     previousTimestamp = timestamp;
     // The age of a first position that is dated in the future is unknown.
     if (isRepeated || timestampMs > nowMs) {

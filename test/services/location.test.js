@@ -56,13 +56,6 @@ describe.each(PLATFORMS)('on %s', platform => {
     });
   });
 
-  test('dates the first fix by its timestamp and later ones on arrival', () => {
-    const {onFix} = startRunningWatch();
-    emitPosition({timestamp: Date.now() - HOUR_MS + 0.7});
-    emitPosition({timestamp: Date.now() - HOUR_MS + 1000});
-    expect(getFixAges(onFix)).toEqual([HOUR_MS, 0]);
-  });
-
   test('does not refresh a cached fix that is delivered twice', () => {
     const {onFix} = startRunningWatch();
     emitPosition({timestamp: Date.now() - HOUR_MS});
@@ -135,6 +128,13 @@ describe.each(PLATFORMS)('on %s', platform => {
 describe('on android only', () => {
   setSuitePlatform('android');
 
+  test('dates the first fix by its timestamp and later ones on arrival', () => {
+    const {onFix} = startRunningWatch();
+    emitPosition({timestamp: Date.now() - HOUR_MS + 0.7});
+    emitPosition({timestamp: Date.now() - HOUR_MS + 1000});
+    expect(getFixAges(onFix)).toEqual([HOUR_MS, 0]);
+  });
+
   test('flags a position from a mock provider', () => {
     const {onFix} = startRunningWatch();
     emitPosition({mocked: true});
@@ -175,6 +175,13 @@ describe('on android only', () => {
 
 describe('on ios only', () => {
   setSuitePlatform('ios');
+
+  test('keeps the age of each of several cached fixes', () => {
+    const {onFix} = startRunningWatch();
+    emitPosition({timestamp: Date.now() - HOUR_MS + 0.7});
+    emitPosition({timestamp: Date.now() - HOUR_MS + 1000});
+    expect(getFixAges(onFix)).toEqual([HOUR_MS, HOUR_MS - 1000]);
+  });
 
   test('a transient code 2 is unavailable, and the watch continues', () => {
     const {onFix, onError} = startRunningWatch();
