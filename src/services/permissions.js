@@ -1,5 +1,6 @@
 import PQueue from 'p-queue';
 import {Linking, Platform} from 'react-native';
+import Geolocation from 'react-native-geolocation-service';
 import {
   PERMISSIONS,
   RESULTS,
@@ -37,9 +38,23 @@ async function checkAndroidLocation() {
   return isCoarseGranted ? 'approximate' : 'denied';
 }
 
+/**
+ * iOS reports every app as blocked while Location Services is off. `granted`
+ * then lets the position watch start and report `disabled`, as on Android.
+ */
+async function checkBlockedIosLocation() {
+  // Opens no dialog, because the status is already determined.
+  const status = await Geolocation.requestAuthorization('whenInUse');
+  return status === 'disabled' ? 'granted' : 'denied';
+}
+
 async function checkIosLocation() {
+  const status = await check(IOS.LOCATION_WHEN_IN_USE);
+  if (status === RESULTS.BLOCKED) {
+    return checkBlockedIosLocation();
+  }
   // checkLocationAccuracy rejects without a grant.
-  if (!(await isGranted(IOS.LOCATION_WHEN_IN_USE))) {
+  if (status !== RESULTS.GRANTED) {
     return 'denied';
   }
   return (await checkLocationAccuracy()) === 'full' ? 'granted' : 'approximate';

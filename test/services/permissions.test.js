@@ -1,5 +1,9 @@
 import {Linking} from 'react-native';
 import {
+  geolocationState,
+  nativeGeolocation,
+} from '../support/libraryMocks/geolocation';
+import {
   nativePermissions,
   permissionState,
 } from '../support/libraryMocks/permissions';
@@ -108,6 +112,26 @@ describe('on ios only', () => {
   test('reduced accuracy is approximate', async () => {
     permissionState.locationAccuracy = 'reduced';
     expect(await permissions.requestLocation()).toBe('approximate');
+  });
+
+  test('Location Services switched off is not a denial', async () => {
+    await permissions.requestLocation();
+    geolocationState.isLocationEnabled = false;
+    expect(await permissions.checkLocation()).toBe('granted');
+  });
+
+  test('a refusal is denied again once Location Services is on', async () => {
+    permissionState.statuses[IOS_LOCATION] = 'blocked';
+    geolocationState.hasPermission = false;
+    geolocationState.isLocationEnabled = false;
+    await permissions.checkLocation();
+    geolocationState.isLocationEnabled = true;
+    expect(await permissions.checkLocation()).toBe('denied');
+  });
+
+  test('an undetermined status skips requestAuthorization, which would prompt', async () => {
+    await permissions.checkLocation();
+    expect(nativeGeolocation.requestAuthorization).not.toHaveBeenCalled();
   });
 
   test('openLocationSettings opens the app page', async () => {

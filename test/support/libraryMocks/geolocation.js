@@ -68,6 +68,12 @@ function startProvider(provider) {
 
 /** Mirrors RNFusedLocationModule.java, its providers and RNFusedLocation.swift. */
 export const nativeGeolocation = registerNativeModule('RNFusedLocation', {
+  async requestAuthorization() {
+    if (!geolocationState.isLocationEnabled) {
+      return 'disabled';
+    }
+    return geolocationState.hasPermission ? 'granted' : 'denied';
+  },
   startObserving({forceLocationManager}) {
     const provider = {hasSettingsCheck: isAndroid() && !forceLocationManager};
     geolocationState.currentProvider = provider;

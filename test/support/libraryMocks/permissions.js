@@ -1,5 +1,8 @@
+import {geolocationState} from './geolocation';
 import {isAndroid} from './platform';
 import {createMockState, registerNativeModule} from './registry';
+
+const IOS_LOCATION = 'ios.permission.LOCATION_WHEN_IN_USE';
 
 export const permissionState = createMockState(() => ({
   /** Status by permission name. A missing one has not been requested. */
@@ -12,6 +15,9 @@ export const permissionState = createMockState(() => ({
 /** Mirrors RNPermissionsModuleImpl.kt and the iOS permission handlers. */
 export const nativePermissions = registerNativeModule('RNPermissions', {
   async check(permission) {
+    if (permission === IOS_LOCATION && !geolocationState.isLocationEnabled) {
+      return 'blocked';
+    }
     const status = permissionState.statuses[permission] ?? 'denied';
     return isAndroid() && status === 'blocked' ? 'denied' : status;
   },
@@ -24,7 +30,7 @@ export const nativePermissions = registerNativeModule('RNPermissions', {
 
   async checkLocationAccuracy() {
     const {statuses, locationAccuracy} = permissionState;
-    if (statuses['ios.permission.LOCATION_WHEN_IN_USE'] !== 'granted') {
+    if (statuses[IOS_LOCATION] !== 'granted') {
       throw new Error("Location permission hasn't been requested first");
     }
     return locationAccuracy;
