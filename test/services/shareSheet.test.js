@@ -12,7 +12,7 @@ describe.each(PLATFORMS)('on %s', platform => {
   test('shares one file as a single item', async () => {
     await sharePdfs(['/cache/Job 1.pdf']);
     const url = 'file:///cache/Job%201.pdf';
-    expect(nativeShare.open).toHaveBeenCalledWith({
+    expect(nativeShare.open.mock.lastCall[0]).toMatchObject({
       ...{android: {url}, ios: {urls: [url]}}[platform],
       type: 'application/pdf',
       failOnCancel: false,
@@ -27,6 +27,17 @@ describe.each(PLATFORMS)('on %s', platform => {
     await sharePdfs(filePaths);
     const [{urls}] = nativeShare.open.mock.lastCall;
     expect(urls.map(url => fileURLToPath(url))).toEqual(filePaths);
+  });
+
+  test('excludes Save Image on iOS and nothing on Android', async () => {
+    await createShareSheet().shareFiles({
+      filePaths: ['/cache/a.jpg'],
+      mimeType: 'image/jpeg',
+    });
+    const [{excludedActivityTypes}] = nativeShare.open.mock.lastCall;
+    expect(excludedActivityTypes).toEqual(
+      {ios: ['com.apple.UIKit.activity.SaveToCameraRoll']}[platform],
+    );
   });
 
   test('resolves when the user cancels', async () => {
