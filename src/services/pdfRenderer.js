@@ -3,12 +3,9 @@ import {Platform} from 'react-native';
 import {generatePDF} from 'react-native-html-to-pdf';
 import {toFileUrl} from './fileUrl';
 
-// iOS defaults to a 10 pt margin, beige paper and no CSS backgrounds.
-const IOS_PAGE_OPTIONS = {
-  padding: 0,
-  bgColor: '#FFFFFF',
-  shouldPrintBackgrounds: true,
-};
+// iOS defaults to a 10 pt margin and beige paper. `shouldPrintBackgrounds` would
+// call WKWebView off the main thread, so the HTML sets `print-color-adjust`.
+const IOS_PAGE_OPTIONS = {padding: 0, bgColor: '#FFFFFF'};
 
 /**
  * Android's web view takes at most 15 MB of HTML, so it gets file URLs. The iOS

@@ -21,7 +21,7 @@ describe.each(PLATFORMS)('on %s', platform => {
     expect(pageCount).toBe(3);
   });
 
-  test('prints backgrounds on white paper of the given size, without margins', async () => {
+  test('prints on white paper of the given size, without margins', async () => {
     await renderPdf(A4_REQUEST);
     expect(nativeHtmlToPdf.convert.mock.lastCall[0]).toMatchObject({
       html: A4_REQUEST.html,
@@ -29,7 +29,6 @@ describe.each(PLATFORMS)('on %s', platform => {
       height: 842,
       padding: 0,
       bgColor: '#FFFFFF',
-      shouldPrintBackgrounds: true,
     });
   });
 });
@@ -66,6 +65,12 @@ describe('on ios only', () => {
     const imagePath = `${CACHE_DIRECTORY}/${fileName}`;
     fs.writeFileSync(imagePath, Uint8Array.of(255, 0, 128));
     expect(await getImageSource(imagePath)).toBe(expectedSource);
+  });
+
+  test('omits the option that calls WKWebView off the main thread', async () => {
+    await renderPdf(A4_REQUEST);
+    const [options] = nativeHtmlToPdf.convert.mock.lastCall;
+    expect(options).not.toHaveProperty('shouldPrintBackgrounds');
   });
 
   test('rejects when the library resolves without having written the file', async () => {
