@@ -26,12 +26,11 @@ function readCapabilities(controller) {
     return UNKNOWN_CAPABILITIES;
   }
   const {device, minZoom, maxZoom} = controller;
-  // Android reports 0 for both limits when CameraX has no zoom state.
   return {
     hasFlash: device.hasFlash,
     hasTorch: device.hasTorch,
-    minZoom: minZoom || 1,
-    maxZoom: Math.min(maxZoom || 1, MAX_ZOOM),
+    minZoom,
+    maxZoom: Math.min(maxZoom, MAX_ZOOM),
   };
 }
 

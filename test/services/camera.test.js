@@ -118,12 +118,6 @@ describe.each(PLATFORMS)('on %s', platform => {
     expect(nativeSession.configure).toHaveBeenCalledTimes(1);
   });
 
-  test('reports an unknown zoom range as 1 to 1', async () => {
-    cameraState.zoomRange = {minZoom: 0, maxZoom: 0};
-    const preview = await renderCameraPreview(camera);
-    expect(preview.getStatus()).toMatchObject({minZoom: 1, maxZoom: 1});
-  });
-
   test('restores zoom and torch after a restart', async () => {
     const preview = await renderCameraPreview(camera, {
       zoom: 2,

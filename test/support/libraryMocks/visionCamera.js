@@ -13,7 +13,6 @@ export const SENSOR_JPEG = Buffer.from(createJpeg(SENSOR_IMAGE_SIZE));
 
 export const cameraState = createMockState(() => ({
   device: {hasFlash: true, hasTorch: true},
-  zoomRange: null,
   isRunning: false,
   zoom: 1,
   torchMode: 'off',
@@ -41,10 +40,9 @@ function createSubscriber(eventName) {
 }
 
 function getZoomRange() {
-  const defaultRange = isAndroid()
+  return isAndroid()
     ? {minZoom: 0.6, maxZoom: 8}
     : {minZoom: 1, maxZoom: 123.75};
-  return cameraState.zoomRange ?? defaultRange;
 }
 
 function assertRunning() {
