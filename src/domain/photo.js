@@ -1,3 +1,4 @@
+import {MINUTE_MS} from '@constants/limits';
 import {normalizeHeading} from './heading';
 import {getUsableFix} from './position';
 import {toIsoString} from './time';
@@ -42,6 +43,15 @@ export function buildMeasuredValues({time, fix, heading}) {
     headingDeg: heading ? normalizeHeading(heading.headingDeg) : null,
     headingRef: heading?.headingRef ?? null,
   };
+}
+
+/** Ignores the few seconds by which the network corrects a clock. */
+export function isClockBehind(liveCapture, photos) {
+  const lastCapture = photos.findLast(photo => photo.source === 'captured');
+  return (
+    Date.parse(lastCapture?.takenAt) - Date.parse(liveCapture?.takenAt) >
+    MINUTE_MS
+  );
 }
 
 /** Width over height. A capture counts as 3:4 until its pixel size is read. */

@@ -1,4 +1,4 @@
-import {useMemo} from 'react';
+import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
@@ -10,13 +10,28 @@ import Chip from '../buttons/Chip';
 import TextField from './TextField';
 
 /** The label input with suggestions from job `jobId`, except those of `photoId`. */
-export default function LabelField({jobId, photoId, onSuggestion, ...props}) {
+export default function LabelField({
+  jobId,
+  photoId,
+  onSuggestion,
+  onChangeText,
+  ...props
+}) {
   const {t} = useTranslation();
   const photos = useSelector(state => selectJobPhotos(state, jobId));
   const recentLabels = useMemo(
     () => listRecentLabels(photos, photoId),
     [photos, photoId],
   );
+  // Only typed text filters: a label that the field opened with hides no other.
+  const [typedText, setTypedText] = useState('');
+  const prefix = typedText === props.value ? typedText : '';
+
+  function handleChangeText(text) {
+    setTypedText(text);
+    onChangeText(text);
+  }
+
   return (
     <View>
       <TextField
@@ -25,6 +40,7 @@ export default function LabelField({jobId, photoId, onSuggestion, ...props}) {
         placeholder={t('label.placeholder')}
         limit={TEXT_LIMITS.label}
         autoComplete="off"
+        onChangeText={handleChangeText}
         {...props}
       />
       {recentLabels.length > 0 && (
@@ -34,7 +50,7 @@ export default function LabelField({jobId, photoId, onSuggestion, ...props}) {
           showsHorizontalScrollIndicator={false}
           style={styles.suggestions}
           contentContainerStyle={styles.suggestionRow}>
-          {suggestLabels(recentLabels, props.value).map(label => (
+          {suggestLabels(recentLabels, prefix).map(label => (
             <Chip
               key={label}
               testID="label-suggestion"

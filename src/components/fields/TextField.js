@@ -1,6 +1,6 @@
-import {useMemo, useState} from 'react';
+import {useEffect, useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, TextInput, View} from 'react-native';
+import {Platform, StyleSheet, TextInput, View} from 'react-native';
 import {
   COLORS,
   FONTS,
@@ -13,12 +13,16 @@ import {
 import {countCharacters, limitEdit} from '@domain/text';
 import AppText from '../basics/AppText';
 
+// Android opens no keyboard for an input that is focused before its sheet's window is.
+const ANDROID_FOCUS_DELAY_MS = 150;
+
 /** A labelled input that holds at most `limit` grapheme clusters. */
 export default function TextField({
   label,
   value,
   limit,
   accessory,
+  autoFocus = false,
   onChangeText,
   onFocus,
   onBlur,
@@ -28,6 +32,19 @@ export default function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const [cutText, setCutText] = useState(null);
   const characterCount = useMemo(() => countCharacters(value), [value]);
+  const inputRef = useRef(null);
+  const isFocusDelayed = autoFocus && Platform.OS === 'android';
+
+  useEffect(() => {
+    if (!isFocusDelayed) {
+      return undefined;
+    }
+    const timer = setTimeout(
+      () => inputRef.current?.focus(),
+      ANDROID_FOCUS_DELAY_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [isFocusDelayed]);
 
   function handleChangeText(nextText) {
     const text = limitEdit(value, nextText, limit);
@@ -58,7 +75,9 @@ export default function TextField({
       </View>
       <View style={[styles.box, isFocused && styles.focusedBox]}>
         <TextInput
+          ref={inputRef}
           aria-label={label}
+          autoFocus={autoFocus && !isFocusDelayed}
           value={value}
           keyboardAppearance="dark"
           maxFontSizeMultiplier={MAX_FONT_SCALE}

@@ -56,6 +56,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingHorizontal: SPACING.xs,
     paddingBottom: SPACING.sm,
+    borderBottomWidth: 2,
+    borderColor: COLORS.background,
     backgroundColor: COLORS.surface,
   },
   titles: {flex: 1, paddingLeft: SPACING.xs},

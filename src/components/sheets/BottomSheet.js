@@ -1,19 +1,11 @@
-import {useEffect, useImperativeHandle, useRef, useState} from 'react';
+import {useEffect, useImperativeHandle, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  Platform,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import {Platform, ScrollView, StyleSheet, View} from 'react-native';
 import RawBottomSheet from 'react-native-raw-bottom-sheet';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {COLORS, RADII, SPACING} from '@constants/theme';
 import AppText from '../basics/AppText';
 import IconButton from '../buttons/IconButton';
-
-const DRAG_HANDLE_HEIGHT = 20;
 
 /**
  * `ref.open()` shows the sheet. `ref.close()` resolves, and `onClosed` runs, once
@@ -22,8 +14,6 @@ const DRAG_HANDLE_HEIGHT = 20;
 export default function BottomSheet({ref, title, testID, onClosed, children}) {
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
-  const fullHeight = useWindowDimensions().height - insets.top;
-  const [contentHeight, setContentHeight] = useState(fullHeight);
   const sheetRef = useRef(null);
   // Null while the sheet is closed.
   const closeResolversRef = useRef(null);
@@ -60,35 +50,36 @@ export default function BottomSheet({ref, title, testID, onClosed, children}) {
 
   useImperativeHandle(ref, () => ({open: openSheet, close: closeSheet}));
 
-  const isIos = Platform.OS === 'ios';
-  const maxHeight = contentHeight + DRAG_HANDLE_HEIGHT;
+  const hasDismissEvent = Platform.OS !== 'android';
   const paddingBottom = insets.bottom + SPACING.xl;
   return (
     <RawBottomSheet
       ref={sheetRef}
-      height={fullHeight}
-      closeDuration={150}
+      // The library animates a fixed height, so the modal's own fade replaces that.
+      openDuration={0}
+      closeDuration={0}
       draggable
       closeOnPressBack
-      onClose={isIos ? null : handleClosed}
+      onClose={hasDismissEvent ? null : handleClosed}
       customModalProps={{
         'aria-label': title,
+        animationType: 'fade',
         statusBarTranslucent: true,
         navigationBarTranslucent: true,
-        onDismiss: isIos ? handleClosed : undefined,
+        onDismiss: hasDismissEvent ? handleClosed : undefined,
       }}
       customAvoidingViewProps={{behavior: 'padding'}}
       customStyles={{
         wrapper: [styles.backdrop, {paddingTop: insets.top}],
-        container: [styles.sheet, {maxHeight}],
+        container: styles.sheet,
         draggableIcon: styles.dragHandle,
       }}>
       <ScrollView
         testID={testID}
         keyboardShouldPersistTaps="handled"
         alwaysBounceVertical={false}
-        contentContainerStyle={[styles.content, {paddingBottom}]}
-        onContentSizeChange={(_width, height) => setContentHeight(height)}>
+        style={styles.scrollView}
+        contentContainerStyle={[styles.content, {paddingBottom}]}>
         <View style={styles.header}>
           <AppText role="heading" variant="title">
             {title}
@@ -109,16 +100,17 @@ export default function BottomSheet({ref, title, testID, onClosed, children}) {
 const styles = StyleSheet.create({
   backdrop: {backgroundColor: COLORS.backdrop},
   sheet: {
+    height: 'auto',
     flexShrink: 1,
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
     backgroundColor: COLORS.surface,
   },
   dragHandle: {
-    height: DRAG_HANDLE_HEIGHT - 2 * SPACING.sm,
     margin: SPACING.sm,
     backgroundColor: COLORS.border,
   },
+  scrollView: {flexGrow: 0},
   content: {gap: SPACING.md, paddingHorizontal: SPACING.xl},
   header: {
     flexDirection: 'row',

@@ -5,14 +5,17 @@ import {deviceChanged} from '../slices/deviceSlice';
 
 const CHECK_TIMEOUT_MS = 2 * SECOND_MS;
 
-const PERMISSIONS = [
-  {name: 'cameraPermission', check: 'checkCamera', request: 'requestCamera'},
-  {
-    name: 'locationPermission',
-    check: 'checkLocation',
-    request: 'requestLocation',
-  },
-];
+const CAMERA = {
+  name: 'cameraPermission',
+  check: 'checkCamera',
+  request: 'requestCamera',
+};
+const LOCATION = {
+  name: 'locationPermission',
+  check: 'checkLocation',
+  request: 'requestLocation',
+};
+const PERMISSIONS = [CAMERA, LOCATION];
 
 export const syncPositionTracking =
   () =>
@@ -52,20 +55,24 @@ export const checkPermissions = () => dispatch =>
     }),
   );
 
-/** Prompts for each missing permission, one after the other. */
-export const requestPermissions =
-  () =>
+const promptForPermission =
+  ({name, request}) =>
   async (dispatch, _getState, {services}) => {
-    for (const permission of PERMISSIONS) {
-      const status = await dispatch(readPermission(permission));
-      dispatch(setPermission(permission.name, status));
-      if (status === 'denied') {
-        const request = services.permissions[permission.request]();
-        const answer = await request.catch(() => status);
-        dispatch(setPermission(permission.name, answer));
-      }
-    }
+    const status = await services.permissions[request]().catch(() => 'denied');
+    dispatch(setPermission(name, status));
+    return status;
   };
+
+/** Prompts for each missing permission, one after the other. */
+export const requestPermissions = () => async dispatch => {
+  for (const permission of PERMISSIONS) {
+    const status = await dispatch(readPermission(permission));
+    dispatch(setPermission(permission.name, status));
+    if (status === 'denied') {
+      await dispatch(promptForPermission(permission));
+    }
+  }
+};
 
 /** Opens the location switch's page when that is the obstacle, otherwise the app's page. */
 export const openSystemSettings =
@@ -82,3 +89,14 @@ export const openSystemSettings =
       throw new AppError('settingsUnavailable', cause.message, {cause});
     });
   };
+
+/** A one-time grant that expired reads as denied, yet the OS still prompts for it. */
+export const restoreLocationAccess = () => async (dispatch, getState) => {
+  const isDenied = getState().device.locationPermission === 'denied';
+  if (
+    !isDenied ||
+    (await dispatch(promptForPermission(LOCATION))) === 'denied'
+  ) {
+    await dispatch(openSystemSettings());
+  }
+};

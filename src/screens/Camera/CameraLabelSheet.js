@@ -27,6 +27,12 @@ export default function CameraLabelSheet({ref, onOpenChange}) {
     dispatch(setCameraLabel(nextText));
   }
 
+  // The shutter keys return at once, without waiting for the sheet to fade.
+  function submitText(nextText) {
+    applyText(nextText);
+    onOpenChange(false);
+  }
+
   return (
     <LabelSheet
       ref={sheetRef}
@@ -34,7 +40,7 @@ export default function CameraLabelSheet({ref, onOpenChange}) {
       jobId={jobId}
       value={text}
       onChangeText={applyText}
-      onSubmit={applyText}
+      onSubmit={submitText}
       onClosed={() => onOpenChange(false)}
     />
   );

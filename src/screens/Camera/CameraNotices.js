@@ -1,12 +1,14 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet} from 'react-native';
+import {Platform, ScrollView, StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 import Button from '@components/buttons/Button';
 import IconButton from '@components/buttons/IconButton';
 import Notice from '@components/feedback/Notice';
 import {COLORS, SPACING} from '@constants/theme';
+import {isClockBehind} from '@domain/photo';
 import {useAction} from '@hooks/useAction';
+import {selectCurrentPhotos} from '@redux/selectors';
 import {cameraChanged} from '@redux/slices/cameraSlice';
 import {retryUnsavedCaptures} from '@redux/thunks/captureThunks';
 import {openSystemSettings} from '@redux/thunks/permissionThunks';
@@ -14,7 +16,10 @@ import NewVisitBanner from './NewVisitBanner';
 
 function getLocationMessageKey({isLocationOff, locationPermission}) {
   if (isLocationOff && locationPermission !== 'denied') {
-    return 'camera.locationOff';
+    // iOS has no link to its location switch, so the text names the way there.
+    return Platform.OS === 'ios'
+      ? 'camera.locationOffIos'
+      : 'camera.locationOff';
   }
   return locationPermission === 'approximate' ? 'camera.approximate' : null;
 }
@@ -26,6 +31,9 @@ function CameraNotices({cameraState, onRestartCamera}) {
   const device = useSelector(state => state.device);
   const unsavedCount = useSelector(state => state.camera.unsavedCount);
   const lostCount = useSelector(state => state.camera.lostCount);
+  const isClockWrong = useSelector(state =>
+    isClockBehind(state.camera.liveCapture, selectCurrentPhotos(state)),
+  );
   const locationMessageKey = getLocationMessageKey(device);
 
   const renderRetry = onPress => (
@@ -80,6 +88,7 @@ function CameraNotices({cameraState, onRestartCamera}) {
           }
         />
       )}
+      {isClockWrong && <Notice tone="warning" text={t('camera.clockBehind')} />}
       {device.isDiskSpaceLow && (
         <Notice tone="warning" text={t('camera.lowDiskSpace')} />
       )}

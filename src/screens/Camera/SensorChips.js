@@ -10,7 +10,7 @@ import {
   hasPosition,
 } from '@domain/position';
 import {useAction} from '@hooks/useAction';
-import {openSystemSettings} from '@redux/thunks/permissionThunks';
+import {restoreLocationAccess} from '@redux/thunks/permissionThunks';
 
 // The three colours are almost equally bright, so each level has its own icon.
 const LEVEL_ICONS = {
@@ -51,7 +51,7 @@ export function AccuracyChip() {
       textVariant="strongValue"
       {...(isRestricted && {
         accessibilityHint: t('common.openSettings'),
-        onPress: () => runAction(openSystemSettings()),
+        onPress: () => runAction(restoreLocationAccess()),
       })}
     />
   );

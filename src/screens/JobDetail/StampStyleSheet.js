@@ -89,6 +89,6 @@ export default function StampStyleSheet({ref, job, onFreeLimit}) {
 
 const styles = StyleSheet.create({
   group: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
-  theme: {flexGrow: 1},
+  theme: {flexGrow: 1, paddingHorizontal: SPACING.xs},
   corner: {flexGrow: 1, flexBasis: '40%', paddingHorizontal: SPACING.xs},
 });

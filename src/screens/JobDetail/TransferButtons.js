@@ -1,5 +1,6 @@
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useWindowDimensions} from 'react-native';
 import {useSelector} from 'react-redux';
 import Button from '@components/buttons/Button';
 import ButtonRow from '@components/buttons/ButtonRow';
@@ -12,11 +13,15 @@ import {importPickedImage} from '@redux/thunks/photoThunks';
 import {shareReport} from '@redux/thunks/shareThunks';
 import ExportSheet from '../Export/ExportSheet';
 
+// In a narrower window the icons would push the buttons onto two rows.
+const MIN_ICON_WINDOW_WIDTH = 360;
+
 /** Import, Export PDF and Share last report. */
 export default function TransferButtons({jobId, upgradeSheetRef, onImported}) {
   const {t} = useTranslation();
   const runAction = useAction();
   const exportSheetRef = useRef(null);
+  const hasIcons = useWindowDimensions().width >= MIN_ICON_WINDOW_WIDTH;
   const canExport = useSelector(state => canExportReport(state.settings));
   const reportPaths = useSelector(
     state => state.jobs.lastReportPathsById[jobId],
@@ -51,14 +56,14 @@ export default function TransferButtons({jobId, upgradeSheetRef, onImported}) {
         <Button
           testID="import-button"
           variant="outlined"
-          icon="image-plus-outline"
+          icon={hasIcons ? 'image-plus-outline' : null}
           label={t('job.import')}
           isBusy={isImporting}
           onPress={startImport}
         />
         <Button
           testID="export-button"
-          icon="file-pdf-box"
+          icon={hasIcons ? 'file-pdf-box' : null}
           label={t('job.export')}
           onPress={
             canExport ? () => exportSheetRef.current.open() : openUpgradeSheet

@@ -83,6 +83,8 @@ export default function StampedImageExporter({photo, onDone}) {
       <StampedPhoto
         photo={photo}
         size={size}
+        // iOS sizes its decode before the EXIF rotation, which would blur a portrait photo.
+        oversampling={Math.min(2, Math.max(1, size.height / size.width))}
         contentFit={photo.pixelWidth ? 'cover' : 'contain'}
         cachePolicy="none"
         onDisplay={() => setIsPhotoShown(true)}
