@@ -85,6 +85,7 @@ module.exports = {
       files: ['./*.js', './*.mjs', '{bench,dev,e2e,scripts,test}/**'],
       env: {node: true},
     },
+    {files: ['test/**'], env: {jest: true}},
     {files: ['{bench,dev,e2e,scripts}/**'], env: {browser: true}},
   ],
 };

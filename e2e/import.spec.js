@@ -9,12 +9,12 @@ import {
 } from '../test/support/imageBuilders';
 import {expect, test} from './support/fixtures';
 import {
-  getVisible,
   importAndOpenPhoto,
   openNewJob,
   openPicker,
   toPickedFile,
 } from './support/importSteps';
+import {getControl} from './support/screens';
 
 const SIZE = {width: 800, height: 600};
 const EXIF_DATE = '2021:04:11 23:47:53';
@@ -54,7 +54,7 @@ for (const [name, bytes, expectedDate] of [
   }) => {
     await importAndOpenPhoto(page, bytes);
 
-    await expect(getVisible(page, 'photo-stamp')).toHaveText(
+    await expect(getControl(page, 'photo-stamp')).toHaveText(
       new RegExp(`^${expectedDate}\\s*Imported\\s*$`),
     );
     expect((await app.readRecords()).photos).toMatchObject([
@@ -86,7 +86,7 @@ test('an image with GPS shows its own time, position and address', async ({
 
   await importAndOpenPhoto(page, bytes);
 
-  const stamp = getVisible(page, 'photo-stamp');
+  const stamp = getControl(page, 'photo-stamp');
   await expect(stamp).toContainText(/2021-04-11 23:47\sUTC\+05:45\s*Imported/);
   await expect(stamp).toContainText(address);
   await expect(stamp).toContainText(/41\.853000, -87\.625000\s*$/);
@@ -108,13 +108,13 @@ test('the label and note of an import are saved, and "Imported" stays', async ({
     buildJpeg({...SIZE, exif: {DateTimeOriginal: EXIF_DATE}}),
   );
 
-  await getVisible(page, 'label-input').fill(text.label);
-  await getVisible(page, 'note-input').fill(text.note);
+  await getControl(page, 'label-input').fill(text.label);
+  await getControl(page, 'note-input').fill(text.note);
 
   await expect
     .poll(async () => (await app.readRecords()).photos)
     .toMatchObject([text]);
-  await expect(getVisible(page, 'photo-stamp')).toContainText(
+  await expect(getControl(page, 'photo-stamp')).toContainText(
     /North wall.*Imported/,
   );
 });
@@ -128,7 +128,7 @@ test('a HEIC file is stored under its own type, whatever its name', async ({
     buildHeic({...SIZE, exif: {DateTimeOriginal: EXIF_DATE}}),
   );
 
-  await expect(getVisible(page, 'photo-stamp')).toContainText('2021-04-11');
+  await expect(getControl(page, 'photo-stamp')).toContainText('2021-04-11');
   expect(await app.listFiles()).toEqual([expect.stringMatching(/\.heic$/)]);
 });
 
@@ -149,7 +149,7 @@ for (const [name, bytes, message] of [
   test(`${name} is refused with its cause`, async ({app, page}) => {
     await (await openPicker(page)).setFiles(toPickedFile(bytes));
 
-    await expect(getVisible(page, 'toast')).toContainText(message);
+    await expect(getControl(page, 'toast')).toContainText(message);
     await expectNothingStored(app);
   });
 }
@@ -165,7 +165,7 @@ test('a file over 100 MB is refused with its cause', async ({
 
   await (await openPicker(page)).setFiles(filePath);
 
-  await expect(getVisible(page, 'toast')).toContainText('The limit is 100 MB');
+  await expect(getControl(page, 'toast')).toContainText('The limit is 100 MB');
   await expectNothingStored(app);
 });
 
@@ -177,7 +177,7 @@ test('an import onto a full disk is refused with its cause', async ({
 
   await (await openPicker(page)).setFiles(toPickedFile(buildJpeg(SIZE)));
 
-  await expect(getVisible(page, 'toast')).toContainText(
+  await expect(getControl(page, 'toast')).toContainText(
     'Free some storage space',
   );
   await expectNothingStored(app);
@@ -189,8 +189,8 @@ test('cancelling the picker is no error, and the next import works', async ({
 }) => {
   await (await openPicker(page)).element().dispatchEvent('cancel');
 
-  await expect(getVisible(page, 'import-button')).toBeEnabled();
+  await expect(getControl(page, 'import-button')).toBeEnabled();
   await expectNothingStored(app);
-  expect(await getVisible(page, 'toast').count()).toBe(0);
+  expect(await getControl(page, 'toast').count()).toBe(0);
   await importAndOpenPhoto(page, buildJpeg(SIZE));
 });

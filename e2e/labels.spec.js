@@ -53,6 +53,7 @@ test('suggestions are ordered by when a label was applied, also after a restart'
     toRecords(['Attic', 'Bath', 'Hall', '']),
   );
   await app.restart();
+  await setCameraLabel(page, 'Roof');
   await tapControls(page, 'camera-label-chip');
   await expect(page.getByTestId('label-suggestion')).toHaveText([
     'Attic',

@@ -14,11 +14,8 @@ import {
   GRID_SIZE,
   samplePixels,
 } from './support/imagePixels';
-import {
-  getVisible,
-  importAndOpenPhoto,
-  openNewJob,
-} from './support/importSteps';
+import {importAndOpenPhoto, openNewJob} from './support/importSteps';
+import {getControl} from './support/screens';
 
 const EXIF = {DateTimeOriginal: '2021:04:11 15:47:53', ...GPS_TAGS};
 const LARGE_JPEG = buildJpeg({width: 4000, height: 3000, exif: EXIF});
@@ -52,8 +49,8 @@ async function openImportedPhoto({app, page}, bytes) {
 }
 
 async function requestShare(page, kind) {
-  await getVisible(page, 'share-button').click();
-  await getVisible(page, `share-${kind}-button`).click();
+  await getControl(page, 'share-button').click();
+  await getControl(page, `share-${kind}-button`).click();
 }
 
 /** Resolves to the file that reaches the share sheet. `kind` is stamped or original. */
@@ -84,7 +81,7 @@ for (const [extension, bytes] of [
     page,
   }) => {
     await openImportedPhoto({app, page}, bytes);
-    await getVisible(page, 'label-input').fill('North wall');
+    await getControl(page, 'label-input').fill('North wall');
     await sharePhoto(page, 'stamped');
 
     const file = await sharePhoto(page, 'original');
@@ -174,9 +171,9 @@ test('a pending label is stored before the stamped image is shared', async ({
 
   // A refused write keeps the edit pending for longer than the autosave delay.
   await app.setDeviceState({recordWriteMode: 'error'});
-  await getVisible(page, 'label-input').fill(label);
+  await getControl(page, 'label-input').fill(label);
   await requestShare(page, 'stamped');
-  await expect(getVisible(page, 'toast')).toContainText('Could not save');
+  await expect(getControl(page, 'toast')).toContainText('Could not save');
   expect(downloads).toEqual([]);
 
   await app.setDeviceState({recordWriteMode: 'success'});

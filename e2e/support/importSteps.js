@@ -1,20 +1,20 @@
 import {expect} from '@playwright/test';
-
-/** Earlier screens of the stack stay mounted with the same test ids. */
-export const getVisible = (page, testId) =>
-  page.getByTestId(testId).filter({visible: true});
+import {getControl, tapControls} from './screens';
 
 /** From the Camera screen, creates a job and opens its detail screen. */
 export async function openNewJob(page) {
-  await getVisible(page, 'jobs-button').click();
-  await getVisible(page, 'new-job-button').click();
-  await getVisible(page, 'jobs-button').click();
-  await getVisible(page, 'job-row').click();
+  await tapControls(
+    page,
+    'jobs-button',
+    'new-job-button',
+    'jobs-button',
+    'job-row',
+  );
 }
 
 export async function openPicker(page) {
   const fileChooser = page.waitForEvent('filechooser');
-  await getVisible(page, 'import-button').click();
+  await getControl(page, 'import-button').click();
   return fileChooser;
 }
 
@@ -27,11 +27,11 @@ export const toPickedFile = buffer => ({
 
 /** From Job detail, imports `buffer` and opens it in Photo view. */
 export async function importAndOpenPhoto(page, buffer) {
-  const thumbnails = getVisible(page, 'photo-thumbnail');
+  const thumbnails = getControl(page, 'photo-thumbnail');
   const picker = await openPicker(page);
   const photoCount = await thumbnails.count();
   await picker.setFiles(toPickedFile(buffer));
   await expect(thumbnails).toHaveCount(photoCount + 1);
   await thumbnails.last().click();
-  await expect(getVisible(page, 'photo-stamp')).toBeVisible();
+  await expect(getControl(page, 'photo-stamp')).toBeVisible();
 }

@@ -1,29 +1,10 @@
-import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {Modal} from 'react-native';
-import App from '../../src/App';
 import {createTestServices} from '../support/createTestServices';
-
-jest.mock(
-  'react-native-safe-area-context',
-  () => require('react-native-safe-area-context/jest/mock').default,
-);
-
-const advanceTime = (durationMs = 500) =>
-  act(() => jest.advanceTimersByTimeAsync(durationMs));
-
-async function pressControl(testID) {
-  fireEvent.press(screen.getByTestId(testID));
-  await advanceTime();
-}
+import {advanceTime, pressControl, renderApp} from './renderApp';
 
 const getVisibleModals = () =>
   screen.UNSAFE_getAllByType(Modal).filter(modal => modal.props.visible);
-
-async function renderApp(testServices = createTestServices()) {
-  render(<App services={testServices.services} />);
-  await advanceTime();
-  return testServices;
-}
 
 /** Closes the visible sheet through `testID`, and returns a function that reports its dismissal as iOS does. */
 async function closeSheetWith(testID) {

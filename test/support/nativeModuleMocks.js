@@ -1,5 +1,3 @@
-/* eslint-env jest */
-
 /** An `onAttitude` event per platform: upright, facing true north, calibrated. */
 export const NORTH_FACING_ATTITUDES = {
   android: {

@@ -1,4 +1,3 @@
-/* eslint-env jest */
 import {DeviceEventEmitter} from 'react-native';
 import {registerNativeModule} from './registry';
 

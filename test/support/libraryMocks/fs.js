@@ -1,4 +1,3 @@
-/* eslint-env jest */
 import {createHash} from 'node:crypto';
 import fs from 'node:fs';
 import {tmpdir} from 'node:os';

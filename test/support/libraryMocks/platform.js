@@ -1,4 +1,3 @@
-/* eslint-env jest */
 import {Platform} from 'react-native';
 
 export const PLATFORMS = ['android', 'ios'];

@@ -1,4 +1,3 @@
-/* eslint-env jest */
 import {act, renderAsync} from '@testing-library/react-native';
 
 /** Runs `action`, then the renders and promises that follow from it. */

@@ -1,4 +1,3 @@
-/* eslint-env jest */
 import {randomUUID} from 'node:crypto';
 import fs from 'node:fs';
 import {useEffect} from 'react';
