@@ -97,7 +97,10 @@ export function expectCompleteRecovery(app, model) {
     unsavedPhotos: items.filter(item => item.state === 'unsaved'),
     unsavedCount: app.getState().camera.unsavedCount,
     jobCount: Object.keys(app.getState().jobs.byId).length,
-    deletedData: findKeysAndPaths(backends, deletedIds),
+    // Text that failed to parse is never discarded, not even by a delete.
+    deletedData: findKeysAndPaths(backends, deletedIds).filter(
+      name => !name.endsWith('.unreadable'),
+    ),
     journal: readRecord(backends, 'journal'),
     tombstones: readRecord(backends, 'tombstones'),
   }).toEqual({
