@@ -183,6 +183,15 @@ describe('a move that is not atomic', () => {
     },
   );
 
+  test('is completed at the next start when the delete of its half file hangs', async () => {
+    const app = await captureWithFaults([
+      {type: 'failPartial', pattern: /^moveFile/},
+      {type: 'hangBefore', pattern: /^deletePath/},
+    ]);
+    expect(app.getState().camera.unsavedCount).toBe(1);
+    expectSavedExposures(await app.restartApp(), app.exposures);
+  });
+
   test('keeps the original when the delete of its half file lands late', async () => {
     const app = await captureWithFaults([
       {type: 'failPartial', pattern: /^moveFile/},

@@ -51,6 +51,7 @@ export function createFaultInjector({services, backends}) {
   let lateCalls = [];
   const injector = {
     calls: [],
+    hangingCalls: [],
     injectedCount: 0,
     isKilled: false,
     onLateCall: null,
@@ -94,6 +95,9 @@ export function createFaultInjector({services, backends}) {
     ]);
     if (outcome === 'error') {
       throw new Error(`Injected ${fault.type} in ${call.name}`);
+    }
+    if (outcome === 'hang') {
+      injector.hangingCalls.push(call);
     }
     return outcome === 'late'
       ? deferCall(call, runCall, fault)
