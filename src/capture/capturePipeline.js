@@ -44,12 +44,9 @@ export function createCapturePipeline({
         return null;
       }
       const entry = {photo, temporaryPath: file.filePath};
-      const journalWrite = journal.writeEntry(entry);
-      // The entry written at exposure already names the final path, so only a
-      // first entry has to be stored before the file moves.
+      journal.writeEntry(entry);
       if (!isExposed) {
         confirmExposure();
-        await journalWrite;
       }
       return entry;
     }

@@ -37,10 +37,10 @@ export function createCancellation(signal) {
   }
 
   /** Throws if `signal` has aborted, and ignores any later abort. */
-  function disable() {
+  function disableCancellation() {
     throwIfCancelled();
     isEnabled = false;
   }
 
-  return {runStep, throwIfCancelled, disable};
+  return {runStep, throwIfCancelled, disableCancellation};
 }

@@ -52,7 +52,7 @@ export function createReportExporter({services, storage, translate}) {
     });
     try {
       const {report, parts} = await buildReport(context, options);
-      cancellation.disable();
+      cancellation.disableCancellation();
       return {filePaths: await storeReport(context, storage, report, parts)};
     } finally {
       await context.deleteDirectory();

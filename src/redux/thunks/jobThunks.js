@@ -1,5 +1,6 @@
 import {ignoreError} from '@domain/errors';
 import * as jobEditing from '@jobs/jobEditing';
+import {settleFreeExport} from '@report/reportStore';
 import {jobSummaryLoaded} from '../slices/jobsSlice';
 
 const createLifecycleThunk =
@@ -19,7 +20,14 @@ export const closeJob = createLifecycleThunk('closeJob');
 export const reopenJob = createLifecycleThunk('reopenJob');
 export const setCurrentJob = createLifecycleThunk('selectJob');
 export const startNewVisit = createLifecycleThunk('startNewVisit');
-export const deleteJob = createLifecycleThunk('deleteJob');
+
+export const deleteJob =
+  jobId =>
+  (_dispatch, _getState, {storage, jobLifecycle}) => {
+    // The job's report can be the only evidence of a free export not yet counted.
+    jobLifecycle.runInOrder(() => settleFreeExport(storage)).catch(ignoreError);
+    return jobLifecycle.deleteJob(jobId);
+  };
 
 export const renameJob = createEditingThunk(jobEditing.renameJob);
 export const setJobTheme = createEditingThunk(jobEditing.setJobTheme);

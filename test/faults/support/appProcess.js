@@ -1,4 +1,3 @@
-/* eslint-env jest */
 import {setImmediate as waitForEventLoop} from 'node:timers/promises';
 import {openStore} from '@redux/store';
 import {startApp} from '@redux/thunks/appThunks';

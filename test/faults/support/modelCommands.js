@@ -99,7 +99,7 @@ function deletePhoto({app, model, choice}) {
 }
 
 function deleteJob({app, model, job}) {
-  // Until freeExportsUsed is written, the job's report is the only evidence.
+  // A delete must work on a full disk, where it can remove an uncounted report.
   if (!app.getState().settings.freeExportsUsed) {
     model.freeExportJobIds = model.freeExportJobIds.filter(id => id !== job.id);
   }
