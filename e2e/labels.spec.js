@@ -165,3 +165,23 @@ test('the keyboard hides neither the focused field nor its suggestions', async (
   await tapControls(page, 'back-button', 'camera-label-chip');
   await expectVisibleAboveKeyboard('label-input', 'label-suggestion');
 });
+
+test('the grid shows an edit made in Photo view, also in a closed job', async ({
+  app,
+  page,
+}) => {
+  await app.capturePhotos();
+  await tapControls(
+    page,
+    'current-job-button',
+    'close-job-button',
+    'photo-thumbnail',
+  );
+  await page.getByTestId('label-input').fill('Gutter');
+  await page.getByTestId('note-input').fill('Blocked');
+  await expectStored(app, 'photos').toMatchObject([{note: 'Blocked'}]);
+  await tapControls(page, 'back-button');
+  await expect(page.getByTestId('photo-thumbnail')).toHaveAccessibleName(
+    'Photo 1, Gutter, Has a note',
+  );
+});

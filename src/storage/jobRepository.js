@@ -71,6 +71,19 @@ export function createJobRepository({
   /** Resolves to every job in order of creation. */
   const listJobs = async () => readJobs(await readJobIds());
 
+  /** Publishes the newest `limit` jobs. The index can hold ids without a record. */
+  async function loadJobs(limit = Infinity) {
+    const unreadIds = [...(await readJobIds())];
+    let jobs = [];
+    while (jobs.length < limit && unreadIds.length > 0) {
+      jobs = [
+        ...(await readJobs(unreadIds.splice(jobs.length - limit))),
+        ...jobs,
+      ];
+    }
+    return publishJobs(jobs);
+  }
+
   async function insertJob(job) {
     const key = getJobKey(job.id);
     if ((await records.readRecord(key)) !== null) {
@@ -101,7 +114,7 @@ export function createJobRepository({
     findJob,
     listJobs,
     loadJob: async jobId => publishJobs([await findJob(jobId)]),
-    loadJobs: async () => publishJobs(await listJobs()),
+    loadJobs,
     insertJob,
     updateJob,
     removeJobId: jobId =>

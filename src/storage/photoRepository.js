@@ -76,12 +76,14 @@ export function createPhotoRepository({
     return photos;
   }
 
-  /** Reads what a job's list row shows, without reading every photo. */
-  async function readJobSummary(jobId) {
+  /** Resolves to `{photoCount, firstPhotos}`, reading at most `limit` records. */
+  async function readJobSummary(jobId, limit = 1) {
     const indexedIds = await indexes.readPhotoIds(jobId);
     const photoIds = indexedIds.filter(id => !deletedIds.has(id));
-    const cover = photoIds.length > 0 ? await findPhoto(photoIds[0]) : null;
-    return {photoCount: photoIds.length, coverPath: cover?.filePath ?? null};
+    const firstPhotos = (
+      await records.readRecords(photoIds.slice(0, limit).map(getPhotoKey))
+    ).filter(photo => photo?.jobId === jobId);
+    return {photoCount: photoIds.length, firstPhotos};
   }
 
   /** The counter continues from the job's own records, so a save writes no second key. */

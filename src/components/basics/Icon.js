@@ -1,8 +1,9 @@
 import {MaterialDesignIcons} from '@react-native-vector-icons/material-design-icons/static';
+import {memo} from 'react';
 import {COLORS, ICON_SIZES} from '@constants/theme';
 
 /** Decorative: the control around it carries the accessible name. */
-export default function Icon({name, size = 'medium', color = COLORS.text}) {
+function Icon({name, size = 'medium', color = COLORS.text}) {
   return (
     <MaterialDesignIcons
       aria-hidden
@@ -12,3 +13,5 @@ export default function Icon({name, size = 'medium', color = COLORS.text}) {
     />
   );
 }
+
+export default memo(Icon);

@@ -35,16 +35,20 @@ export const setStampCorner = createEditingThunk(jobEditing.setStampCorner);
 export const dismissNewVisit = createEditingThunk(jobEditing.dismissNewVisit);
 
 export const loadJobs =
-  () =>
+  limit =>
   (_dispatch, _getState, {storage}) =>
-    storage.jobs.loadJobs();
+    storage.jobs.loadJobs(limit);
 
-export const loadJobSummary =
-  jobId =>
-  async (dispatch, _getState, {storage}) => {
-    const summary = await storage.photos.readJobSummary(jobId);
-    dispatch(jobSummaryLoaded({jobId, summary}));
-  };
+export const readJobSummary =
+  (jobId, limit) =>
+  (_dispatch, _getState, {storage}) =>
+    storage.photos.readJobSummary(jobId, limit);
+
+export const loadJobSummary = jobId => async dispatch => {
+  const {photoCount, firstPhotos} = await dispatch(readJobSummary(jobId, 1));
+  const summary = {photoCount, coverPath: firstPhotos[0]?.filePath ?? null};
+  dispatch(jobSummaryLoaded({jobId, summary}));
+};
 
 /** Loads a job's photos, then retries in the background whatever they still lack. */
 export const openJob =

@@ -13,7 +13,7 @@ import SelectionHeader from './SelectionHeader';
 import TransferButtons from './TransferButtons';
 import {usePhotoSelection} from './usePhotoSelection';
 
-export default function JobContent({job, photos}) {
+export default function JobContent({job, photos, photoCount}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const upgradeSheetRef = useRef(null);
@@ -32,7 +32,7 @@ export default function JobContent({job, photos}) {
         <SelectionHeader selection={selection} />
       ) : (
         <>
-          <JobHeader job={job} photoCount={photos.length} />
+          <JobHeader job={job} photoCount={photoCount} />
           <JobActions
             job={job}
             upgradeSheetRef={upgradeSheetRef}

@@ -3,16 +3,14 @@ import {useSelector} from 'react-redux';
 import LoadingState from '@components/feedback/LoadingState';
 import Screen from '@components/layout/Screen';
 import ScreenHeader from '@components/layout/ScreenHeader';
-import {useLoadStatus} from '@hooks/useLoadStatus';
 import {selectJob} from '@redux/selectors';
-import {openJob} from '@redux/thunks/jobThunks';
 import JobContent from './JobContent';
+import {useJobPhotos} from './useJobPhotos';
 
 export default function JobDetailScreen({navigation, route}) {
   const {jobId} = route.params;
   const job = useSelector(state => selectJob(state, jobId));
-  const photos = useSelector(state => state.photos[jobId]);
-  const {error, retryLoad} = useLoadStatus(openJob, jobId);
+  const {photos, photoCount, error, retryLoad} = useJobPhotos(jobId);
 
   useEffect(() => {
     if (!job) {
@@ -22,7 +20,9 @@ export default function JobDetailScreen({navigation, route}) {
 
   return (
     <Screen>
-      {job && photos && <JobContent job={job} photos={photos} />}
+      {job && photos && (
+        <JobContent job={job} photos={photos} photoCount={photoCount} />
+      )}
       {job && !photos && (
         <>
           <ScreenHeader title={job.title} />

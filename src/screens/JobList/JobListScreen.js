@@ -11,18 +11,22 @@ import ScreenHeader from '@components/layout/ScreenHeader';
 import DeleteJobSheet from '@components/sheets/DeleteJobSheet';
 import UpgradeSheet from '@components/sheets/UpgradeSheet';
 import {ROUTES} from '@constants/routes';
+import {useAction} from '@hooks/useAction';
 import {useJobActivation} from '@hooks/useJobActivation';
 import {useLoadStatus} from '@hooks/useLoadStatus';
 import {selectJobsNewestFirst} from '@redux/selectors';
 import {createJob, loadJobs} from '@redux/thunks/jobThunks';
 import SwipeableJobList from './SwipeableJobList';
 
+const PAGE_SIZE = 50;
+
 export default function JobListScreen({navigation}) {
   const {t} = useTranslation();
+  const runAction = useAction();
   const upgradeSheetRef = useRef(null);
   const deleteSheetRef = useRef(null);
   const [jobToDelete, setJobToDelete] = useState(null);
-  const {isLoaded, ...loadStatus} = useLoadStatus(loadJobs);
+  const {isLoaded, ...loadStatus} = useLoadStatus(loadJobs, PAGE_SIZE);
   const jobs = useSelector(selectJobsNewestFirst);
 
   const startJob = useJobActivation({
@@ -54,6 +58,7 @@ export default function JobListScreen({navigation}) {
           jobs={jobs}
           onOpen={job => navigation.navigate(ROUTES.jobDetail, {jobId: job.id})}
           onDelete={requestDelete}
+          onEndReached={() => runAction(loadJobs(jobs.length + PAGE_SIZE))}
         />
       )}
       <ScreenFooter>

@@ -9,7 +9,12 @@ import JobRow from './JobRow';
 
 const DELETE_WIDTH = 88;
 
-export default function SwipeableJobList({jobs, onOpen, onDelete}) {
+export default function SwipeableJobList({
+  jobs,
+  onOpen,
+  onDelete,
+  onEndReached,
+}) {
   const {t} = useTranslation();
 
   // Hidden from screen readers, which use the row's own delete action.
@@ -44,7 +49,8 @@ export default function SwipeableJobList({jobs, onOpen, onDelete}) {
       rightOpenValue={-DELETE_WIDTH - SPACING.sm}
       disableRightSwipe
       useNativeDriver={false}
-      windowSize={5}
+      windowSize={3}
+      onEndReached={onEndReached}
       contentContainerStyle={styles.content}
     />
   );

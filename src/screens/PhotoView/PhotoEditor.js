@@ -1,52 +1,15 @@
-import {useEffect, useMemo, useRef} from 'react';
+import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useDispatch} from 'react-redux';
 import Button from '@components/buttons/Button';
-import IconButton from '@components/buttons/IconButton';
-import LabelField from '@components/fields/LabelField';
-import TextField from '@components/fields/TextField';
-import {TEXT_LIMITS} from '@constants/limits';
-import {COLORS, SPACING} from '@constants/theme';
-import {normalizeLabel} from '@domain/text';
+import {SPACING} from '@constants/theme';
 import {flushPhotoText} from '@redux/thunks/photoThunks';
+import {LabelSection, NoteSection} from './FieldSections';
+import LabelFieldProvider from './LabelFieldProvider';
 import MeasuredValues from './MeasuredValues';
 import PhotoPager from './PhotoPager';
 import {useFieldScrolling} from './useFieldScrolling';
-import {usePhotoField} from './usePhotoField';
-
-function FieldSection({as: Field, name, field, onFocusChange, ...props}) {
-  const {t} = useTranslation();
-  const sectionRef = useRef(null);
-  return (
-    <View ref={sectionRef} collapsable={false}>
-      <Field
-        value={field.text}
-        accessory={
-          field.undoEdit && (
-            <IconButton
-              testID={`undo-${name}-button`}
-              icon="undo"
-              color={COLORS.accent}
-              label={t(`photo.undo.${name}`)}
-              onPress={field.undoEdit}
-            />
-          )
-        }
-        onChangeText={field.typeText}
-        onFocus={() => {
-          field.closeEdit();
-          onFocusChange(sectionRef.current);
-        }}
-        onBlur={() => {
-          field.saveText();
-          onFocusChange(null);
-        }}
-        {...props}
-      />
-    </View>
-  );
-}
 
 export default function PhotoEditor({
   photo,
@@ -56,13 +19,7 @@ export default function PhotoEditor({
 }) {
   const {t} = useTranslation();
   const dispatch = useDispatch();
-  const labelField = usePhotoField(photo, 'label', undoStacks);
-  const noteField = usePhotoField(photo, 'note', undoStacks);
   const {scrollProps, contentRef, setFocusedSection} = useFieldScrolling();
-  const shownPhoto = useMemo(
-    () => ({...photo, label: normalizeLabel(labelField.text)}),
-    [photo, labelField.text],
-  );
 
   // Unmounting covers a swipe, the previous and next buttons, and going back.
   useEffect(
@@ -73,43 +30,31 @@ export default function PhotoEditor({
   );
 
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" {...scrollProps}>
-      <View ref={contentRef} collapsable={false}>
-        <PhotoPager photo={shownPhoto} {...pagerProps} />
-        <View style={styles.form}>
-          <FieldSection
-            as={LabelField}
-            name="label"
-            field={labelField}
-            jobId={photo.jobId}
-            photoId={photo.id}
-            onSuggestion={labelField.replaceText}
-            onFocusChange={setFocusedSection}
-          />
-          <FieldSection
-            as={TextField}
-            name="note"
-            field={noteField}
-            testID="note-input"
-            multiline
-            label={t('photo.note')}
-            placeholder={t('photo.notePlaceholder')}
-            limit={TEXT_LIMITS.note}
-            onFocusChange={setFocusedSection}
-          />
-          {onNextUnlabelled && (
-            <Button
-              testID="next-unlabelled-button"
-              variant="outlined"
-              icon="tag-arrow-right-outline"
-              label={t('photo.nextUnlabelled')}
-              onPress={onNextUnlabelled}
+    <LabelFieldProvider photo={photo} undoStacks={undoStacks}>
+      <ScrollView keyboardShouldPersistTaps="handled" {...scrollProps}>
+        <View ref={contentRef} collapsable={false}>
+          <PhotoPager photo={photo} {...pagerProps} />
+          <View style={styles.form}>
+            <LabelSection photo={photo} onFocusChange={setFocusedSection} />
+            <NoteSection
+              photo={photo}
+              undoStacks={undoStacks}
+              onFocusChange={setFocusedSection}
             />
-          )}
-          <MeasuredValues photo={photo} />
+            {onNextUnlabelled && (
+              <Button
+                testID="next-unlabelled-button"
+                variant="outlined"
+                icon="tag-arrow-right-outline"
+                label={t('photo.nextUnlabelled')}
+                onPress={onNextUnlabelled}
+              />
+            )}
+            <MeasuredValues photo={photo} />
+          </View>
         </View>
-      </View>
-    </ScrollView>
+      </ScrollView>
+    </LabelFieldProvider>
   );
 }
 

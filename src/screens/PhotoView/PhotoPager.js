@@ -1,4 +1,3 @@
-import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Animated, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
@@ -6,12 +5,19 @@ import IconButton from '@components/buttons/IconButton';
 import StampedPhoto from '@components/stamp/StampedPhoto';
 import {COLORS, SPACING} from '@constants/theme';
 import {fitSize, getAspectRatio} from '@domain/photo';
+import {normalizeLabel} from '@domain/text';
+import {useLabelField} from './LabelFieldProvider';
 import {usePhotoGestures} from './usePhotoGestures';
 
 const WINDOW_HEIGHT_FRACTION = 0.44;
 const MIN_HEIGHT = 180;
 
-function PhotoPager({photo, onPrevious, onNext}) {
+function LiveStampedPhoto({photo, ...props}) {
+  const label = normalizeLabel(useLabelField().text);
+  return <StampedPhoto photo={{...photo, label}} {...props} />;
+}
+
+export default function PhotoPager({photo, onPrevious, onNext}) {
   const {t} = useTranslation();
   const {width, height} = useWindowDimensions();
   // One height for every photo, so that the buttons and fields never move.
@@ -36,7 +42,7 @@ function PhotoPager({photo, onPrevious, onNext}) {
           collapsable={false}
           style={[styles.viewport, bounds]}>
           <Animated.View style={[styles.content, {transform}]}>
-            <StampedPhoto
+            <LiveStampedPhoto
               photo={photo}
               size={size}
               stampTestID="photo-stamp"
@@ -66,8 +72,6 @@ function PhotoPager({photo, onPrevious, onNext}) {
     </View>
   );
 }
-
-export default memo(PhotoPager);
 
 const styles = StyleSheet.create({
   pager: {justifyContent: 'center', backgroundColor: COLORS.imageBackground},

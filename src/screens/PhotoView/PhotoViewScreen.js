@@ -2,6 +2,7 @@ import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import Screen from '@components/layout/Screen';
+import ScreenHeader from '@components/layout/ScreenHeader';
 import ConfirmSheet from '@components/sheets/ConfirmSheet';
 import {useAction} from '@hooks/useAction';
 import {selectJobPhotos} from '@redux/selectors';
@@ -43,15 +44,23 @@ export default function PhotoViewScreen({navigation, route}) {
     selectJobPhotos(state, route.params.jobId),
   );
   const {photo, index, showPhoto} = useShownPhoto(photos, route.params.photoId);
+  // False while the job is still loading, when there is no photo either.
+  const isJobEmpty = useSelector(
+    state => state.photos[route.params.jobId]?.length === 0,
+  );
 
   useEffect(() => {
-    if (!photo) {
+    if (isJobEmpty) {
       navigation.goBack();
     }
-  }, [navigation, photo]);
+  }, [navigation, isJobEmpty]);
 
   if (!photo) {
-    return <Screen />;
+    return (
+      <Screen>
+        <ScreenHeader title={t('photo.image')} />
+      </Screen>
+    );
   }
   const createHandler = target => target && (() => showPhoto(target));
   return (
