@@ -16,7 +16,7 @@ export function getDistanceM(from, to) {
   return getDistance([from.lng, from.lat], [to.lng, to.lat], 0.1);
 }
 
-export const isFixFresh = fixAgeMs => isAgeWithin(fixAgeMs, FRESH_FIX_AGE_MS);
+const isFixFresh = fixAgeMs => isAgeWithin(fixAgeMs, FRESH_FIX_AGE_MS);
 
 /**
  * Returns `fix` if a capture at `nowMs` may record it, otherwise null.

@@ -10,7 +10,7 @@ const isWithinLimit = (text, limit) =>
 
 const splitCharacters = text => Array.from(splitGraphemes(text));
 
-export function truncateText(text, limit) {
+function truncateText(text, limit) {
   return isWithinLimit(text, limit)
     ? text
     : splitCharacters(text).slice(0, limit).join('');

@@ -24,7 +24,7 @@ export function formatLocalTime(isoTime, utcOffsetMin, format) {
 
 const padNumber = value => String(value).padStart(2, '0');
 
-export function formatUtcOffset(utcOffsetMin) {
+function formatUtcOffset(utcOffsetMin) {
   const sign = utcOffsetMin < 0 ? '−' : '+';
   const minutes = Math.abs(utcOffsetMin);
   return `UTC${sign}${padNumber(Math.floor(minutes / 60))}:${padNumber(minutes % 60)}`;

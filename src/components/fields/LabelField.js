@@ -55,6 +55,7 @@ export default function LabelField({
               key={label}
               testID="label-suggestion"
               text={label}
+              style={styles.suggestion}
               onPress={() => onSuggestion(label)}
             />
           ))}
@@ -71,5 +72,6 @@ const styles = StyleSheet.create({
     marginTop: SPACING.sm,
     marginHorizontal: -SPACING.xl,
   },
+  suggestion: {maxWidth: 260},
   suggestionRow: {gap: SPACING.sm, paddingHorizontal: SPACING.xl},
 });

@@ -24,6 +24,8 @@ function createStampStyles(theme, isTop, isLeft, shortEdge) {
   );
   const alignment = isLeft ? 'flex-start' : 'flex-end';
   const textAlign = isLeft ? 'left' : 'right';
+  // Thin strokes would leave gaps between the shifted copies of an outline.
+  const textFont = theme.outlineColor ? FONTS.strongValue : FONTS.value;
   const row = {
     flexDirection: 'row',
     alignItems: 'center',
@@ -77,7 +79,7 @@ function createStampStyles(theme, isTop, isLeft, shortEdge) {
     line: {...row, flexWrap: 'wrap'},
     company: {...row, marginTop: size.gap / 2},
     text: {
-      ...createFont(FONTS.value, size.textSize, theme.textColor),
+      ...createFont(textFont, size.textSize, theme.textColor),
       textAlign,
     },
     strongText: {

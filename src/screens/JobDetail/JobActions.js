@@ -1,6 +1,6 @@
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import Chip from '@components/buttons/Chip';
 import {SPACING} from '@constants/theme';
@@ -11,10 +11,12 @@ import {selectCurrentJobId} from '@redux/selectors';
 import {toastShown} from '@redux/slices/feedbackSlice';
 import {closeJob, reopenJob, setCurrentJob} from '@redux/thunks/jobThunks';
 import StampStyleSheet from './StampStyleSheet';
+import {useOptionalIcon} from './useOptionalIcon';
 
 export default function JobActions({job, upgradeSheetRef, onSelect}) {
   const {t} = useTranslation();
   const runAction = useAction();
+  const getIcon = useOptionalIcon();
   const styleSheetRef = useRef(null);
   const isCurrent = useSelector(state => selectCurrentJobId(state) === job.id);
   const isActive = isJobActive(job);
@@ -32,11 +34,36 @@ export default function JobActions({job, upgradeSheetRef, onSelect}) {
 
   return (
     <>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.list}
-        contentContainerStyle={styles.content}>
+      <View style={styles.row}>
+        <Chip
+          testID="stamp-style-button"
+          icon={getIcon('palette-outline')}
+          text={t('job.stamp')}
+          onPress={() => styleSheetRef.current.open()}
+        />
+        {onSelect && (
+          <Chip
+            testID="select-button"
+            icon={getIcon('checkbox-multiple-marked-outline')}
+            text={t('job.select')}
+            onPress={onSelect}
+          />
+        )}
+        {isActive ? (
+          <Chip
+            testID="close-job-button"
+            icon={getIcon('check-circle-outline')}
+            text={t('job.close')}
+            onPress={() => runAction(closeJob(job.id))}
+          />
+        ) : (
+          <Chip
+            testID="reopen-job-button"
+            icon={getIcon('restore')}
+            text={t('job.reopen')}
+            onPress={requestReopen}
+          />
+        )}
         {isActive && !isCurrent && (
           <Chip
             testID="make-current-button"
@@ -45,36 +72,7 @@ export default function JobActions({job, upgradeSheetRef, onSelect}) {
             onPress={makeCurrent}
           />
         )}
-        <Chip
-          testID="stamp-style-button"
-          icon="palette-outline"
-          text={t('job.stamp')}
-          onPress={() => styleSheetRef.current.open()}
-        />
-        {onSelect && (
-          <Chip
-            testID="select-button"
-            icon="checkbox-multiple-marked-outline"
-            text={t('job.select')}
-            onPress={onSelect}
-          />
-        )}
-        {isActive ? (
-          <Chip
-            testID="close-job-button"
-            icon="check-circle-outline"
-            text={t('job.close')}
-            onPress={() => runAction(closeJob(job.id))}
-          />
-        ) : (
-          <Chip
-            testID="reopen-job-button"
-            icon="restore"
-            text={t('job.reopen')}
-            onPress={requestReopen}
-          />
-        )}
-      </ScrollView>
+      </View>
       <StampStyleSheet
         ref={styleSheetRef}
         job={job}
@@ -85,8 +83,9 @@ export default function JobActions({job, upgradeSheetRef, onSelect}) {
 }
 
 const styles = StyleSheet.create({
-  list: {flexGrow: 0, flexShrink: 0},
-  content: {
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.xl,
     paddingVertical: SPACING.md,

@@ -1,6 +1,5 @@
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions} from 'react-native';
 import {useSelector} from 'react-redux';
 import Button from '@components/buttons/Button';
 import ButtonRow from '@components/buttons/ButtonRow';
@@ -12,16 +11,14 @@ import {toastShown} from '@redux/slices/feedbackSlice';
 import {importPickedImage} from '@redux/thunks/photoThunks';
 import {shareReport} from '@redux/thunks/shareThunks';
 import ExportSheet from '../Export/ExportSheet';
-
-// In a narrower window the icons would push the buttons onto two rows.
-const MIN_ICON_WINDOW_WIDTH = 360;
+import {useOptionalIcon} from './useOptionalIcon';
 
 /** Import, Export PDF and Share last report. */
 export default function TransferButtons({jobId, upgradeSheetRef, onImported}) {
   const {t} = useTranslation();
   const runAction = useAction();
   const exportSheetRef = useRef(null);
-  const hasIcons = useWindowDimensions().width >= MIN_ICON_WINDOW_WIDTH;
+  const getIcon = useOptionalIcon();
   const canExport = useSelector(state => canExportReport(state.settings));
   const reportPaths = useSelector(
     state => state.jobs.lastReportPathsById[jobId],
@@ -56,14 +53,14 @@ export default function TransferButtons({jobId, upgradeSheetRef, onImported}) {
         <Button
           testID="import-button"
           variant="outlined"
-          icon={hasIcons ? 'image-plus-outline' : null}
+          icon={getIcon('image-plus-outline')}
           label={t('job.import')}
           isBusy={isImporting}
           onPress={startImport}
         />
         <Button
           testID="export-button"
-          icon={hasIcons ? 'file-pdf-box' : null}
+          icon={getIcon('file-pdf-box')}
           label={t('job.export')}
           onPress={
             canExport ? () => exportSheetRef.current.open() : openUpgradeSheet
