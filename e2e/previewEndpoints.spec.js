@@ -5,6 +5,7 @@ import {extractText} from 'unpdf';
 import {expect, test} from './support/fixtures';
 
 const LETTER = {pageWidth: 612, pageHeight: 792};
+const PRINT_URL = `/fake/pdf?${new URLSearchParams(LETTER)}`;
 
 const readPageTexts = async bytes =>
   (await extractText(new Uint8Array(bytes))).text;
@@ -34,19 +35,19 @@ test('HTML prints to a PDF that the share sheet downloads', async ({
   expect(await readPageTexts(bytes)).toEqual(['First', 'Second']);
 });
 
-test('the PDF endpoint refuses other origins and malformed bodies', async ({
+test('the PDF endpoint refuses other origins and a missing page size', async ({
   request,
   baseURL,
 }) => {
-  const getStatus = async (headers, data = {html: 'Text', ...LETTER}) =>
-    (await request.post('/fake/pdf', {headers, data})).status();
+  const getStatus = async (headers, url = PRINT_URL) =>
+    (await request.post(url, {headers, data: 'Text'})).status();
 
   expect(await getStatus({})).toBe(403);
   expect(await getStatus({origin: 'http://other.invalid'})).toBe(403);
   expect(
     await getStatus({origin: 'http://other.invalid', host: 'other.invalid'}),
   ).toBe(403);
-  expect(await getStatus({origin: baseURL}, {html: 'Text'})).toBe(400);
+  expect(await getStatus({origin: baseURL}, '/fake/pdf')).toBe(400);
 });
 
 test('the PDF endpoint runs no script and opens no connection', async ({
@@ -61,9 +62,9 @@ test('the PDF endpoint runs no script and opens no connection', async ({
     <img alt="" src="http://127.0.0.1:${server.address().port}/image.png">
     <script>document.body.textContent = 'Scripted';</script>`;
 
-  const response = await request.post('/fake/pdf', {
+  const response = await request.post(PRINT_URL, {
     headers: {origin: baseURL},
-    data: {html, ...LETTER},
+    data: html,
   });
   server.close();
 

@@ -6,11 +6,14 @@ import {
 
 const readBody = async response => new Uint8Array(await response.arrayBuffer());
 
-export async function printHtml(request) {
-  const response = await fetch(PDF_ENDPOINT, {
-    method: 'POST',
-    body: new Blob([JSON.stringify(request)], {type: 'application/json'}),
-  });
+export async function printHtml({html, ...pageSize}) {
+  const response = await fetch(
+    `${PDF_ENDPOINT}?${new URLSearchParams(pageSize)}`,
+    {
+      method: 'POST',
+      body: new Blob([html], {type: 'text/html'}),
+    },
+  );
   if (!response.ok) {
     throw new Error(`PDF request failed: ${await response.text()}`);
   }

@@ -1,4 +1,4 @@
-import {json as readJson} from 'node:stream/consumers';
+import {text as readText} from 'node:stream/consumers';
 import {PAGE_COUNT_HEADER} from '../endpoints.mjs';
 import {printPdf} from './printPdf.mjs';
 import {createHttpError, sendResponse} from './responses.mjs';
@@ -15,15 +15,16 @@ const isPageSize = size =>
   Number.isInteger(size) && size > 0 && size <= MAX_PAGE_SIZE;
 
 async function readPrintRequest(request) {
-  const body = await readJson(request).catch(() => null);
-  const {html, pageWidth, pageHeight} = body ?? {};
-  if (typeof html !== 'string' || ![pageWidth, pageHeight].every(isPageSize)) {
+  const {searchParams} = new URL(request.url, request.headers.origin);
+  const pageWidth = Number(searchParams.get('pageWidth'));
+  const pageHeight = Number(searchParams.get('pageHeight'));
+  if (![pageWidth, pageHeight].every(isPageSize)) {
     throw createHttpError(
       400,
-      'Body must be JSON with html, and integer pageWidth and pageHeight',
+      'Query must have integer pageWidth and pageHeight',
     );
   }
-  return {html, pageWidth, pageHeight};
+  return {html: await readText(request), pageWidth, pageHeight};
 }
 
 export async function handlePdfRequest(request, response) {

@@ -5,6 +5,11 @@ import {buildPageStyles} from './pageStyles';
 import {buildStampStyles, renderStamp} from './stampHtml';
 import {DOCUMENT_TEMPLATE, PARTIALS} from './templates';
 
+// Mustache also escapes "/" and "=", which would copy and enlarge every data URI.
+// Without these characters, a value is inert in text and in quoted attributes.
+const escapeValue = value =>
+  /[&<>"']/.test(value) ? Mustache.escape(value) : value;
+
 function buildEntryView(entry, {stampLogo, translate}) {
   const {number, photo, note, image, frame, stamp} = entry;
   return {
@@ -50,5 +55,7 @@ export function buildReportHtml(content) {
       pageNumber: translate('report.page', {number: index + 1, total}),
     })),
   };
-  return Mustache.render(DOCUMENT_TEMPLATE, view, PARTIALS);
+  return Mustache.render(DOCUMENT_TEMPLATE, view, PARTIALS, {
+    escape: escapeValue,
+  });
 }
