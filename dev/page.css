@@ -43,3 +43,8 @@ body {
 #root {
   display: flex;
 }
+
+/* As on a phone, glyph widths do not depend on the desktop's font hinting. */
+body {
+  text-rendering: geometricPrecision;
+}
