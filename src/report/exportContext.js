@@ -3,6 +3,9 @@ import uuid from 'react-native-uuid';
 import {ignoreError} from '@domain/errors';
 import {guardCall} from '@storage/guardService';
 
+/** Under the cache directory. The app empties it at each start. */
+export const EXPORT_DIRECTORY = 'report';
+
 /** The services, temporary directory and cancellation of one export. */
 export function createExportContext({
   services,
@@ -12,7 +15,7 @@ export function createExportContext({
 }) {
   const {runStep, throwIfCancelled} = cancellation;
   const exportId = uuid.v4();
-  const directory = `${files.cacheDirectory}/report/${exportId}`;
+  const directory = `${files.cacheDirectory}/${EXPORT_DIRECTORY}/${exportId}`;
   let fileCount = 0;
 
   const createFilePath = extension =>

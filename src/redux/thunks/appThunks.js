@@ -1,4 +1,4 @@
-import {getErrorMessageKey, ignoreError} from '@domain/errors';
+import {getErrorMessageKey} from '@domain/errors';
 import {deviceChanged} from '../slices/deviceSlice';
 import {toastShown} from '../slices/feedbackSlice';
 import {refreshOwnership} from './billingThunks';
@@ -8,6 +8,7 @@ import {
   requestPermissions,
   syncPositionTracking,
 } from './permissionThunks';
+import {flushPhotoText} from './photoThunks';
 import {clearTemporaryFiles} from './shareThunks';
 
 export const showError = error =>
@@ -15,7 +16,7 @@ export const showError = error =>
 
 const handleAppState =
   appState =>
-  (dispatch, _getState, {capture, storage}) => {
+  (dispatch, _getState, {capture}) => {
     dispatch(deviceChanged({appState}));
     if (appState !== 'inactive') {
       dispatch(syncPositionTracking());
@@ -26,7 +27,7 @@ const handleAppState =
       capture.checkDiskSpace();
       capture.retryUnsavedCaptures();
     } else {
-      storage.autosaver.flushDrafts().catch(ignoreError);
+      dispatch(flushPhotoText());
     }
   };
 

@@ -39,20 +39,20 @@ const setPermission = (name, status) => (dispatch, getState) => {
 };
 
 /** A check that fails must not lock the camera: the OS still enforces the real status. */
-const readPermission =
+const checkPermission =
   ({name, check}) =>
-  (_dispatch, getState, {services}) =>
-    pTimeout(services.permissions[check](), {
+  async (dispatch, getState, {services}) => {
+    const status = await pTimeout(services.permissions[check](), {
       milliseconds: CHECK_TIMEOUT_MS,
     }).catch(() => getState().device[name] ?? 'granted');
+    dispatch(setPermission(name, status));
+    return status;
+  };
 
 /** Never prompts: a prompt backgrounds the app on Android, so it would loop. */
 export const checkPermissions = () => dispatch =>
   Promise.all(
-    PERMISSIONS.map(async permission => {
-      const status = await dispatch(readPermission(permission));
-      dispatch(setPermission(permission.name, status));
-    }),
+    PERMISSIONS.map(permission => dispatch(checkPermission(permission))),
   );
 
 const promptForPermission =
@@ -66,9 +66,7 @@ const promptForPermission =
 /** Prompts for each missing permission, one after the other. */
 export const requestPermissions = () => async dispatch => {
   for (const permission of PERMISSIONS) {
-    const status = await dispatch(readPermission(permission));
-    dispatch(setPermission(permission.name, status));
-    if (status === 'denied') {
+    if ((await dispatch(checkPermission(permission))) === 'denied') {
       await dispatch(promptForPermission(permission));
     }
   }

@@ -3,12 +3,14 @@ import uuid from 'react-native-uuid';
 import {SECOND_MS} from '@constants/limits';
 import {AppError, ignoreError} from '@domain/errors';
 import {getExtension, getFileName, toBaseName} from '@domain/fileName';
+import {EXPORT_DIRECTORY} from '@report/exportContext';
 import {selectJob, selectJobPhotos} from '../selectors';
 import {toastShown} from '../slices/feedbackSlice';
+import {flushPhotoText} from './photoThunks';
 
 const VIEW_CAPTURE_TIMEOUT_MS = 15 * SECOND_MS;
 const SHARE_DIRECTORY = 'share';
-const TEMPORARY_DIRECTORIES = [SHARE_DIRECTORY, 'report'];
+const TEMPORARY_DIRECTORIES = [SHARE_DIRECTORY, EXPORT_DIRECTORY];
 
 const MIME_TYPES = {
   jpg: 'image/jpeg',
@@ -87,7 +89,7 @@ export const shareOriginal =
   photo =>
   async (dispatch, getState, {storage}) => {
     // The original holds no text, so a failed save must not prevent rescuing it.
-    await storage.autosaver.flushDrafts().catch(ignoreError);
+    await dispatch(flushPhotoText());
     const fileName = `${getPhotoBaseName(getState(), photo)} original.${getExtension(photo.filePath)}`;
     await dispatch(
       shareFiles([createCopyItem(storage.files, photo.filePath, fileName)]),
