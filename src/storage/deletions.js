@@ -39,13 +39,7 @@ export function createDeletions({
   }
 
   async function listJobContents(jobId) {
-    const indexedIds = await indexes.readPhotoIds(jobId);
-    const photos = (
-      await records.readRecords(indexedIds.map(getPhotoKey))
-    ).filter(photo => photo?.jobId === jobId);
-    const unreadableIds = indexedIds.filter(id =>
-      records.isUnreadable(getPhotoKey(id)),
-    );
+    const {photos, unreadableIds} = await indexes.readContents(jobId);
     return {
       photoIds: photos.map(photo => photo.id).concat(unreadableIds),
       filePaths: photos

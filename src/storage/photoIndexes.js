@@ -31,6 +31,20 @@ export function createPhotoIndexes({records}) {
       : (index ?? EMPTY_INDEX);
   }
 
+  /** Sorts the indexed ids into the job's photos, unreadable records and stale ids. */
+  async function readContents(jobId) {
+    const {photoIds} = await readIndex(jobId);
+    const values = await records.readRecords(photoIds.map(getPhotoKey));
+    const isMember = photo => photo?.jobId === jobId;
+    const isUnreadable = id => records.isUnreadable(getPhotoKey(id));
+    const otherIds = photoIds.filter((_, index) => !isMember(values[index]));
+    return {
+      photos: values.filter(isMember),
+      unreadableIds: otherIds.filter(isUnreadable),
+      staleIds: otherIds.filter(id => !isUnreadable(id)),
+    };
+  }
+
   async function updateIndex(jobId, removedIds, appendedIds) {
     const index = await readIndex(jobId);
     const removedIdSet = new Set(removedIds);
@@ -45,6 +59,7 @@ export function createPhotoIndexes({records}) {
   }
 
   return {
+    readContents,
     readPhotoIds: async jobId => (await readIndex(jobId)).photoIds,
     /** Resolves to the sortIndex of the first of `photoIds`. */
     appendPhotoIds: (jobId, photoIds) => updateIndex(jobId, photoIds, photoIds),

@@ -40,16 +40,8 @@ export function createPhotoRepository({
   }
 
   async function readIndexedPhotos(jobId) {
-    const photoIds = await indexes.readPhotoIds(jobId);
-    const values = await records.readRecords(photoIds.map(getPhotoKey));
-    const isMember = photo => photo?.jobId === jobId;
-    return {
-      photos: values.filter(isMember).filter(isLive).sort(compareSortIndex),
-      staleIds: photoIds.filter(
-        (id, index) =>
-          !isMember(values[index]) && !records.isUnreadable(getPhotoKey(id)),
-      ),
-    };
+    const {photos, staleIds} = await indexes.readContents(jobId);
+    return {photos: photos.filter(isLive).sort(compareSortIndex), staleIds};
   }
 
   const listPhotos = async jobId => (await readIndexedPhotos(jobId)).photos;
