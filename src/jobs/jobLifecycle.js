@@ -17,6 +17,14 @@ export function createJobLifecycle({storage, clock}) {
   const listActiveJobs = async () =>
     (await jobs.listJobs()).filter(isJobActive);
 
+  /** Counting reads every job, so it is skipped where no count would refuse. */
+  async function canActivateAnotherJob() {
+    const isAllowedAt = count => canActivateJob(settings.getSettings(), count);
+    return (
+      isAllowedAt(Infinity) || isAllowedAt((await listActiveJobs()).length)
+    );
+  }
+
   /** A `currentJobId` whose job is closed or deleted counts as none. */
   async function findCurrentJob() {
     const jobId = getCurrentJobId();
@@ -65,11 +73,7 @@ export function createJobLifecycle({storage, clock}) {
         await closeJob(job.id);
       }
     }
-    const activeJobCount = (await listActiveJobs()).length;
-    assertEntitled(
-      canActivateJob(settings.getSettings(), activeJobCount),
-      'activeJobs',
-    );
+    assertEntitled(await canActivateAnotherJob(), 'activeJobs');
   }
 
   async function createJob(options) {
@@ -119,12 +123,12 @@ export function createJobLifecycle({storage, clock}) {
     if (currentJob) {
       return currentJob;
     }
-    const activeJobs = await listActiveJobs();
-    if (canActivateJob(settings.getSettings(), activeJobs.length)) {
+    if (await canActivateAnotherJob()) {
       return insertCurrentJob(capture);
     }
-    await selectJob(activeJobs.at(-1).id);
-    return activeJobs.at(-1);
+    const activeJob = (await listActiveJobs()).at(-1);
+    await selectJob(activeJob.id);
+    return activeJob;
   }
 
   const serializeCalls =
